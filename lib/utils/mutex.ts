@@ -1,0 +1,11 @@
+export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>
+
+/** Runs tasks one at a time in call order. It is not re-entrant. */
+export function createMutex(): RunExclusive {
+  let tail: Promise<unknown> = Promise.resolve()
+  return (task) => {
+    const result = tail.then(task)
+    tail = result.catch(() => undefined)
+    return result
+  }
+}
