@@ -1,0 +1,13 @@
+import { TabBar, TABS } from '@/components/navigation/tab-bar'
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactElement } from 'react'
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ routeName, title }) => (
+        <Tabs.Screen key={routeName} name={routeName} options={{ title }} />
+      ))}
+    </Tabs>
+  )
+}

@@ -1,0 +1,3 @@
+export function StatusButton(): null {
+  return null
+}

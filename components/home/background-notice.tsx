@@ -1,0 +1,3 @@
+export function BackgroundNotice(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PermissionNotice(): null {
+  return null
+}

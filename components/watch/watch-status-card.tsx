@@ -1,0 +1,3 @@
+export function WatchStatusCard(): null {
+  return null
+}

@@ -1,0 +1,22 @@
+import '@expo/metro-runtime'
+
+import { App } from '@/components/app'
+import { CameraPreview } from '@/dev/simulator/camera/camera-preview'
+import { createSimulator } from '@/dev/simulator/create-simulator'
+import { SimulatorShell } from '@/dev/simulator/simulator-shell'
+import { TimePicker } from '@/dev/simulator/time-picker'
+import { registerRootComponent } from 'expo'
+import type { ReactElement } from 'react'
+
+const simulator = createSimulator()
+const deviceViews = { CameraPreview, TimePicker }
+
+function SimulatorRoot(): ReactElement {
+  return (
+    <SimulatorShell simulator={simulator}>
+      <App runtime={simulator.runtime} deviceViews={deviceViews} />
+    </SimulatorShell>
+  )
+}
+
+registerRootComponent(SimulatorRoot)

@@ -1,0 +1,3 @@
+export function LockScreen(): null {
+  return null
+}

@@ -1,0 +1,59 @@
+import { PanelSection, SelectRow, SwitchRow } from '@/dev/simulator/panel/controls'
+import { useSimulator } from '@/dev/simulator/use-simulator'
+import Cpu from 'lucide-react-native/icons/cpu'
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+
+const SENSORS = [
+  { name: 'pressure', label: 'Barometer' },
+  { name: 'acceleration', label: 'Accelerometer' },
+  { name: 'magneticField', label: 'Magnetometer' },
+  { name: 'heading', label: 'Compass' },
+  { name: 'steps', label: 'Step counter' },
+] as const
+
+const SENSOR_CONDITIONS = [
+  { value: 'working', label: 'Working' },
+  { value: 'stalled', label: 'Stalled' },
+  { value: 'unavailable', label: 'Unavailable' },
+] as const
+
+const SPEECH_CONDITIONS = [
+  { value: 'working', label: 'Working' },
+  { value: 'silent', label: 'Silent' },
+  { value: 'failing', label: 'Unavailable' },
+] as const
+
+export function HardwareSection(): ReactElement {
+  const { sensors, speech, system } = useSimulator().device
+  const sensorConditions = useStore(sensors.store)
+  const speechCondition = useStore(speech.store, (state) => state.condition)
+  const isBatteryLow = useStore(system.store, (state) => state.isBatteryLow)
+  return (
+    <PanelSection title="Hardware" icon={Cpu}>
+      {SENSORS.map(({ name, label }) => (
+        <SelectRow
+          key={name}
+          label={label}
+          options={SENSOR_CONDITIONS}
+          value={sensorConditions[name]}
+          onChange={(condition) => {
+            sensors.store.setState({ [name]: condition })
+            system.cycleForeground()
+          }}
+        />
+      ))}
+      <SelectRow
+        label="Speech engine"
+        options={SPEECH_CONDITIONS}
+        value={speechCondition}
+        onChange={(condition) => speech.store.setState({ condition })}
+      />
+      <SwitchRow
+        label="Low battery"
+        isOn={isBatteryLow}
+        onChange={(isOn) => system.store.setState({ isBatteryLow: isOn })}
+      />
+    </PanelSection>
+  )
+}

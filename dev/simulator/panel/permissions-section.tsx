@@ -1,0 +1,3 @@
+export function PermissionsSection(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function QuestionsSection(): null {
+  return null
+}

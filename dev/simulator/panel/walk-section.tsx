@@ -1,0 +1,3 @@
+export function WalkSection(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PermissionOverlay(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function TimePicker(): null {
+  return null
+}

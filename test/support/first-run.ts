@@ -1,0 +1,4 @@
+import type { Runtime } from '@/lib/runtime'
+
+/** Marks first run as done, so that `renderApp` opens the tabs. */
+export async function skipFirstRun(_runtime: Runtime) {}
