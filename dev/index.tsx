@@ -11,6 +11,9 @@ import type { ReactElement } from 'react'
 const simulator = createSimulator()
 const deviceViews = { CameraPreview, TimePicker }
 
+// For the browser console, and for benchmarks that seed large tables.
+Object.assign(globalThis, { simulator })
+
 function SimulatorRoot(): ReactElement {
   return (
     <SimulatorShell simulator={simulator}>

@@ -56,11 +56,12 @@ export function createRuntime(services: Services): Runtime {
   const isTravelling = (): boolean => location.store.getState().isTravelling
   const remarks = createRemarks({ ...context, speech, isTravelling })
   const monitor = createMonitor({ ...context, remarks, phrases })
-  const background = createBackgroundMonitoring({ ...context, remarks, location })
 
   const featureContext: FeatureContext = { ...context, remarks, phrases, location, monitor }
   const places = createPlaces(featureContext)
   const walk = createWalkRecorder(featureContext)
+  const backgroundContext = { ...featureContext, walk }
+  const background = createBackgroundMonitoring(backgroundContext)
   const replies = createReplies({ ...featureContext, places, speech })
   const watch = createWatchLink(featureContext)
 
@@ -73,8 +74,8 @@ export function createRuntime(services: Services): Runtime {
     location,
     monitor,
     places,
-    background,
     walk,
+    background,
     replies,
     watch,
   ])
