@@ -1,3 +1,5 @@
+import { getFirstRow, type SqlConnection, type SqlValue } from '@/db/sql'
+
 export interface WalkSession {
   id: string
   startedAt: number
@@ -7,4 +9,59 @@ export interface WalkSession {
   /** Recording time without pauses and interruptions. */
   durationMs: number
   state: 'recording' | 'saved' | 'interrupted'
+}
+
+export interface WalkSummary extends WalkSession {
+  frameCount: number
+  byteCount: number
+  /** The `imagePath` of an early frame, a dark one only if there is no other. */
+  thumbnailPath: string | null
+}
+
+const THUMBNAIL_CANDIDATE_COUNT = 5
+
+const SELECT_SUMMARIES = `
+  SELECT *, (
+    SELECT imagePath FROM walk_frames
+    WHERE sessionId = walk_sessions.id AND idx < ${THUMBNAIL_CANDIDATE_COUNT}
+    ORDER BY instr(hazards, '"dark"') > 0, idx LIMIT 1
+  ) AS thumbnailPath
+  FROM walk_sessions`
+
+/** Newest first, including a walk that is being recorded. */
+export function listWalkSummaries(sql: SqlConnection): Promise<WalkSummary[]> {
+  return sql.getAllAsync(`${SELECT_SUMMARIES} ORDER BY startedAt DESC, rowid DESC`, [])
+}
+
+export function getWalkSummary(sql: SqlConnection, id: string): Promise<WalkSummary | null> {
+  return getFirstRow(sql, `${SELECT_SUMMARIES} WHERE id = ?`, [id])
+}
+
+export async function insertWalkSession(sql: SqlConnection, session: WalkSession): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO walk_sessions (endedAt, distanceM, durationMs, state, id, startedAt, intervalM)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [...listProgressValues(session), session.id, Math.round(session.startedAt), session.intervalM]
+  )
+}
+
+/** Does nothing if the session has been deleted. */
+export async function updateWalkSession(sql: SqlConnection, session: WalkSession): Promise<void> {
+  await sql.runAsync(
+    'UPDATE walk_sessions SET endedAt = ?, distanceM = ?, durationMs = ?, state = ? WHERE id = ?',
+    [...listProgressValues(session), session.id]
+  )
+}
+
+export async function markRecordingSessionsInterrupted(sql: SqlConnection): Promise<void> {
+  await sql.runAsync(`UPDATE walk_sessions SET state = 'interrupted' WHERE state = 'recording'`, [])
+}
+
+/** Also deletes the session's frame rows. */
+export async function deleteWalkSession(sql: SqlConnection, id: string): Promise<void> {
+  await sql.runAsync('DELETE FROM walk_sessions WHERE id = ?', [id])
+}
+
+function listProgressValues({ endedAt, distanceM, durationMs, state }: WalkSession): SqlValue[] {
+  return [endedAt === null ? null : Math.round(endedAt), distanceM, Math.round(durationMs), state]
 }

@@ -6,7 +6,9 @@ export const WALKS_SCHEMA = `
     intervalM INTEGER NOT NULL,
     distanceM REAL NOT NULL,
     durationMs INTEGER NOT NULL,
-    state TEXT NOT NULL
+    state TEXT NOT NULL,
+    frameCount INTEGER NOT NULL DEFAULT 0,
+    byteCount INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
   CREATE TABLE walk_frames (
@@ -23,4 +25,10 @@ export const WALKS_SCHEMA = `
     at INTEGER NOT NULL,
     UNIQUE (sessionId, idx)
   ) STRICT;
+
+  -- Frames are deleted only with their session, so the totals need no delete trigger.
+  CREATE TRIGGER update_walk_totals AFTER INSERT ON walk_frames BEGIN
+    UPDATE walk_sessions SET frameCount = frameCount + 1, byteCount = byteCount + NEW.byteCount
+    WHERE id = NEW.sessionId;
+  END;
 `
