@@ -1,0 +1,19 @@
+import type { LocationFix } from '@/lib/device/location'
+import { computeDistanceM } from '@/lib/location/geodesy'
+import { SECOND_MS } from '@/lib/utils/time'
+
+/** Negative when the clock was set back between the fixes. */
+export function computeElapsedS(from: LocationFix, to: LocationFix): number {
+  return (to.epochMs - from.epochMs) / SECOND_MS
+}
+
+/** The part of the distance between two fixes that their stated accuracy cannot explain. */
+export function computeMinDistanceM(from: LocationFix, to: LocationFix): number {
+  return Math.max(0, computeDistanceM(from, to) - from.accuracyM - to.accuracyM)
+}
+
+/** The lowest speed that is consistent with both fixes; 0 across a backward clock change. */
+export function computeMinSpeedMps(from: LocationFix, to: LocationFix): number {
+  const elapsedS = computeElapsedS(from, to)
+  return elapsedS > 0 ? computeMinDistanceM(from, to) / elapsedS : 0
+}
