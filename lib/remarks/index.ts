@@ -25,6 +25,8 @@ export interface RemarksState {
   /** The newest remark of this launch, even if it could not be stored. */
   latestRemark: LatestRemark | null
   hasWriteFailure: boolean
+  /** When the user last cleared the log during this launch. */
+  clearedAt: number | null
 }
 
 export interface Remarks extends RuntimeModule {
@@ -42,7 +44,7 @@ interface RemarksContext extends ModuleContext {
   isTravelling(): boolean
 }
 
-const INITIAL_STATE: RemarksState = { latestRemark: null, hasWriteFailure: false }
+const INITIAL_STATE: RemarksState = { latestRemark: null, hasWriteFailure: false, clearedAt: null }
 
 export function createRemarks(context: RemarksContext): Remarks {
   const { services, database, settings, notices, speech } = context
@@ -130,7 +132,7 @@ export function createRemarks(context: RemarksContext): Remarks {
     async clearRemarks() {
       await database.erase(['remarks'], deleteAllRemarks)
       speech.cancelSpeech()
-      store.setState({ latestRemark: null })
+      store.setState({ latestRemark: null, clearedAt: services.clock.getEpochMs() })
     },
     setSnoozed: (isSnoozed) =>
       settings.updateSettings({ snoozedAt: isSnoozed ? services.clock.getEpochMs() : null }),
