@@ -45,6 +45,17 @@ export async function listLatestWalkFrames(
   return rows.map(parseFrameRow)
 }
 
+export async function listFrameImagePaths(
+  sql: SqlConnection,
+  sessionId: string
+): Promise<string[]> {
+  const rows = await sql.getAllAsync<Pick<WalkFrame, 'imagePath'>>(
+    'SELECT imagePath FROM walk_frames WHERE sessionId = ?',
+    [sessionId]
+  )
+  return rows.map(({ imagePath }) => imagePath)
+}
+
 export async function getTotalFrameByteCount(sql: SqlConnection): Promise<number> {
   const row = await getFirstRow<{ byteCount: number | null }>(
     sql,

@@ -3,6 +3,7 @@ import { getFirstRow, type SqlConnection, type SqlValue } from '@/db/sql'
 export interface WalkSession {
   id: string
   startedAt: number
+  /** Until the walk is saved, the time of its latest checkpoint; null before the first. */
   endedAt: number | null
   intervalM: number
   distanceM: number
@@ -53,13 +54,10 @@ export async function updateWalkSession(sql: SqlConnection, session: WalkSession
   )
 }
 
-export async function markRecordingSessionsInterrupted(sql: SqlConnection): Promise<void> {
-  await sql.runAsync(`UPDATE walk_sessions SET state = 'interrupted' WHERE state = 'recording'`, [])
-}
-
-/** Also deletes the session's frame rows. */
-export async function deleteWalkSession(sql: SqlConnection, id: string): Promise<void> {
-  await sql.runAsync('DELETE FROM walk_sessions WHERE id = ?', [id])
+/** Also deletes the session's frame rows. Resolves to whether the session existed. */
+export async function deleteWalkSession(sql: SqlConnection, id: string): Promise<boolean> {
+  const { changes } = await sql.runAsync('DELETE FROM walk_sessions WHERE id = ?', [id])
+  return changes > 0
 }
 
 function listProgressValues({ endedAt, distanceM, durationMs, state }: WalkSession): SqlValue[] {

@@ -21,6 +21,7 @@ export interface ActiveWalk {
   isPaused: boolean
   intervalM: number
   distanceM: number
+  /** Up to twice `intervalM` after darkness has brought a frame forward. */
   distanceToNextFrameM: number
   /** Recording time without pauses, updated every second. */
   durationMs: number
@@ -33,7 +34,9 @@ export interface WalkState {
   activeWalk: ActiveWalk | null
   /** Null when the camera is unavailable or the walk is paused. */
   latestAnalysis: HazardAnalysis | null
+  /** False unless a walk is recording, not paused, and its camera delivers images. */
   isCameraAvailable: boolean
+  /** The model loads when a walk starts or resumes. */
   modelStatus: 'loading' | 'ready' | 'failed'
   isBatteryLow: boolean
   isStorageLow: boolean

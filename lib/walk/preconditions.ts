@@ -1,0 +1,38 @@
+import { awaitWithTimeout } from '@/lib/utils/timeout'
+import type { WalkContext } from '@/lib/walk/context'
+import type { WalkStartFailure } from '@/lib/walk/types'
+
+const MIN_FREE_BYTE_COUNT = 200_000_000
+const STATUS_TIMEOUT_MS = 2000
+
+export function getStartBlocker({
+  permissions,
+  location,
+  store,
+}: WalkContext): WalkStartFailure | null {
+  if (store.getState().activeWalk) return 'alreadyRecording'
+  if (!permissions.hasPermission('camera')) return 'cameraDenied'
+  if (!permissions.hasPermission('locationWhenInUse')) return 'locationDenied'
+  if (permissions.store.getState().locationWhenInUse === 'approximate') return 'locationApproximate'
+  if (!location.store.getState().isEnabled) return 'locationDisabled'
+  return store.getState().isStorageLow ? 'storageLow' : null
+}
+
+/** Rereads `isStorageLow` and `isBatteryLow`. One that cannot be read keeps its last value. */
+export async function refreshDeviceStatus({ services, store }: WalkContext): Promise<void> {
+  const { clock, frameStore, battery } = services
+  async function refreshStorage(): Promise<void> {
+    const freeByteCount = await awaitWithTimeout(
+      clock,
+      frameStore.getFreeByteCount(),
+      STATUS_TIMEOUT_MS
+    )
+    store.setState({ isStorageLow: freeByteCount < MIN_FREE_BYTE_COUNT })
+  }
+  async function refreshBattery(): Promise<void> {
+    store.setState({
+      isBatteryLow: await awaitWithTimeout(clock, battery.isLow(), STATUS_TIMEOUT_MS),
+    })
+  }
+  await Promise.allSettled([refreshStorage(), refreshBattery()])
+}
