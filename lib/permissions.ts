@@ -6,10 +6,17 @@ import {
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 import type { Services } from '@/lib/services'
 import type { Unsubscribe } from '@/lib/utils/emitter'
+import { createMutex } from '@/lib/utils/mutex'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
 import { createStore } from 'zustand/vanilla'
 
 const STATUS_TIMEOUT_MS = 3000
+
+/** Each key is of no use without its value. Neither platform offers background location first. */
+const PREREQUISITES: Partial<Record<PermissionName, PermissionName>> = {
+  locationAlways: 'locationWhenInUse',
+  speechRecognition: 'microphone',
+}
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>
 
@@ -19,7 +26,7 @@ export interface Permissions extends RuntimeModule {
   hasPermission(name: PermissionName): boolean
   /** Shows the system prompt. Call it only for an explicit user action. */
   requestPermission(name: PermissionName): Promise<PermissionStatus>
-  /** Prompts where the system still will, and otherwise opens the system settings. */
+  /** Prompts where the system still will, and otherwise opens the system settings. Never rejects. */
   requestOrOpenSettings(name: PermissionName): Promise<void>
 }
 
@@ -31,6 +38,12 @@ export function requiresSystemSettings(status: PermissionStatus): boolean {
   return status === 'blocked' || status === 'approximate'
 }
 
+/** True when a request for `name` would show its own system prompt and no other. */
+export function canPromptFor(statuses: PermissionStatuses, name: PermissionName): boolean {
+  const isPromptable = statuses[name] === 'undetermined' || statuses[name] === 'denied'
+  return isPromptable && getMissingPrerequisite(statuses, name) === null
+}
+
 export function createPermissions({ permissions, appState, clock }: Services): Permissions {
   const store = createStore(
     () =>
@@ -38,6 +51,7 @@ export function createPermissions({ permissions, appState, clock }: Services): P
         PERMISSION_NAMES.map((name) => [name, 'undetermined'])
       ) as PermissionStatuses
   )
+  const runExclusive = createMutex()
   let unsubscribeFromAppState: Unsubscribe | undefined
 
   async function refreshStatus(name: PermissionName): Promise<void> {
@@ -49,14 +63,15 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     if (status !== store.getState()[name]) store.setState({ [name]: status })
   }
 
+  /** Serialised, so that a slow read cannot overwrite the result of a later one. */
   async function refreshStatuses(): Promise<void> {
-    await Promise.all(PERMISSION_NAMES.map(refreshStatus))
+    await runExclusive(() => Promise.all(PERMISSION_NAMES.map(refreshStatus)))
   }
 
   async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
-    // Neither platform offers background location before foreground location.
-    if (name === 'locationAlways' && !isPermitted(store.getState().locationWhenInUse)) {
-      if (!isPermitted(await requestPermission('locationWhenInUse'))) return store.getState()[name]
+    const prerequisite = getMissingPrerequisite(store.getState(), name)
+    if (prerequisite && !isPermitted(await requestPermission(prerequisite))) {
+      return store.getState()[name]
     }
     // One prompt can change several statuses, so all are reread, also after a failed request.
     await permissions.requestPermission(name).catch(() => undefined)
@@ -70,10 +85,10 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     hasPermission: (name) => isPermitted(store.getState()[name]),
     async requestOrOpenSettings(name) {
       const statuses = store.getState()
-      const isPrerequisiteBlocked =
-        name === 'locationAlways' && statuses.locationWhenInUse === 'blocked'
+      const prerequisite = getMissingPrerequisite(statuses, name)
+      const isPrerequisiteBlocked = prerequisite !== null && statuses[prerequisite] === 'blocked'
       if (requiresSystemSettings(statuses[name]) || isPrerequisiteBlocked) {
-        await permissions.openSystemSettings()
+        await permissions.openSystemSettings().catch(() => undefined)
       } else {
         await requestPermission(name)
       }
@@ -86,6 +101,16 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     },
     async stop() {
       unsubscribeFromAppState?.()
+      // Waits for a refresh in progress, whose timeouts are still armed.
+      await runExclusive(() => Promise.resolve())
     },
   }
+}
+
+function getMissingPrerequisite(
+  statuses: PermissionStatuses,
+  name: PermissionName
+): PermissionName | null {
+  const prerequisite = PREREQUISITES[name]
+  return prerequisite && !isPermitted(statuses[prerequisite]) ? prerequisite : null
 }

@@ -1,0 +1,60 @@
+import { Companion } from '@/components/brand/companion'
+import { StepActions } from '@/components/onboarding/step-actions'
+import { STEP_CONTENT } from '@/components/onboarding/step-content'
+import { StepProgress } from '@/components/onboarding/step-progress'
+import { PERMISSION_DISPLAY } from '@/components/permissions/permission-display'
+import { ListCard, ListRow } from '@/components/ui/list-row'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { useViewport } from '@/components/ui/viewport'
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
+import { useRuntime } from '@/hooks/use-runtime'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { AccessibilityInfo, ScrollView, View } from 'react-native'
+import { useStore } from 'zustand'
+
+/** The height that a step needs without the companion, whose size follows from the remainder. */
+const CONTENT_HEIGHT = 540
+const MIN_COMPANION_WIDTH = 88
+const MAX_COMPANION_WIDTH = 230
+
+export function OnboardingScreen(): ReactElement {
+  const { onboarding, services } = useRuntime()
+  const step = useStore(onboarding.store, (state) => state.step)
+  const { pose, title, message, rows } = STEP_CONTENT[services.system.platform][step]
+  const isVisible = useIsScreenVisible()
+  const freeHeight = useViewport().height - CONTENT_HEIGHT
+  const companionWidth = Math.min(MAX_COMPANION_WIDTH, Math.max(MIN_COMPANION_WIDTH, freeHeight))
+  const scrollView = useRef<ScrollView>(null)
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false })
+    AccessibilityInfo.announceForAccessibility(title)
+  }, [title])
+
+  return (
+    <Screen hasBottomInset>
+      {step === 'introduction' ? null : <StepProgress step={step} />}
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-2 px-4 pb-3">
+        <View className="grow items-center justify-center">
+          <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+        </View>
+        <Text variant="eyebrow">
+          {step === 'introduction' ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
+        </Text>
+        <Text variant={freeHeight < MIN_COMPANION_WIDTH ? 'heading' : 'display'}>{title}</Text>
+        <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
+        <ListCard>
+          {rows.map((row) => (
+            <ListRow key={row.title} {...row} />
+          ))}
+        </ListCard>
+      </ScrollView>
+      <StepActions step={step} />
+    </Screen>
+  )
+}
