@@ -38,6 +38,13 @@ export function requiresSystemSettings(status: PermissionStatus): boolean {
   return status === 'blocked' || status === 'approximate'
 }
 
+/** True when only the system settings can grant `name` or its prerequisite. */
+export function shouldOpenSettings(statuses: PermissionStatuses, name: PermissionName): boolean {
+  const prerequisite = getMissingPrerequisite(statuses, name)
+  const isPrerequisiteBlocked = prerequisite !== null && statuses[prerequisite] === 'blocked'
+  return isPrerequisiteBlocked || requiresSystemSettings(statuses[name])
+}
+
 /** True when a request for `name` would show its own system prompt and no other. */
 export function canPromptFor(statuses: PermissionStatuses, name: PermissionName): boolean {
   const isPromptable = statuses[name] === 'undetermined' || statuses[name] === 'denied'
@@ -84,10 +91,7 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     requestPermission,
     hasPermission: (name) => isPermitted(store.getState()[name]),
     async requestOrOpenSettings(name) {
-      const statuses = store.getState()
-      const prerequisite = getMissingPrerequisite(statuses, name)
-      const isPrerequisiteBlocked = prerequisite !== null && statuses[prerequisite] === 'blocked'
-      if (requiresSystemSettings(statuses[name]) || isPrerequisiteBlocked) {
+      if (shouldOpenSettings(store.getState(), name)) {
         await permissions.openSystemSettings().catch(() => undefined)
       } else {
         await requestPermission(name)

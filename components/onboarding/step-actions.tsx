@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/button'
+import { Text } from '@/components/ui/text'
 import { useRuntime } from '@/hooks/use-runtime'
 import { PERMISSION_NAMES } from '@/lib/device/permissions'
 import type { OnboardingStep } from '@/lib/onboarding'
@@ -16,8 +17,12 @@ export function StepActions({ step }: { step: OnboardingStep }): ReactElement {
 
   if (step === 'introduction') {
     return (
-      <View className="px-4 pb-4 pt-2">
+      <View className="gap-1 px-4 py-2">
         <Button label="Get started" onPress={() => void onboarding.acceptStep()} />
+        {/* As tall as the skip buttons, so that a double tap does not land on one of them. */}
+        <View className="min-h-11 items-center justify-center">
+          <Text variant="secondary">Every permission is optional.</Text>
+        </View>
       </View>
     )
   }

@@ -10,7 +10,7 @@ import { useRuntime } from '@/hooks/use-runtime'
 import type { PermissionName } from '@/lib/device/permissions'
 import type { SystemService } from '@/lib/device/system'
 import { isMonitoringForegroundOnly } from '@/lib/permission-effects'
-import { requiresSystemSettings, type PermissionStatuses } from '@/lib/permissions'
+import { shouldOpenSettings, type PermissionStatuses } from '@/lib/permissions'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -25,7 +25,7 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactElement 
   const { textScaledWidth } = useViewport()
   const request = useMutation({ mutationFn: () => permissions.requestOrOpenSettings(name) })
   const { label, icon } = PERMISSION_DISPLAY[name]
-  const opensSettings = requiresSystemSettings(statuses[name])
+  const opensSettings = shouldOpenSettings(statuses, name)
   const isStacked = textScaledWidth < MIN_WIDTH_FOR_TRAILING_CONTROL
 
   const control =
