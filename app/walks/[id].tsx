@@ -1,0 +1,1 @@
+export { WalkDetailScreen as default } from '@/components/walk-detail/walk-detail-screen'

@@ -1,0 +1,55 @@
+import { Badge } from '@/components/ui/badge'
+import { ScreenHeader } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { CameraPanel } from '@/components/walk/camera-panel'
+import { GpsBadge } from '@/components/walk/gps-badge'
+import { LatestFrames } from '@/components/walk/latest-frames'
+import { RecordingControls } from '@/components/walk/recording-controls'
+import { RecordingStatistics } from '@/components/walk/recording-statistics'
+import { formatTimer } from '@/lib/walk-display/format'
+import { getGpsQuality } from '@/lib/walk-display/gps-quality'
+import type { ActiveWalk } from '@/lib/walk/types'
+import type { ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
+
+interface RecordingViewProps {
+  activeWalk: ActiveWalk
+  accuracyM: number | null
+  isCameraActive: boolean
+}
+
+export function RecordingView({
+  activeWalk,
+  accuracyM,
+  isCameraActive,
+}: RecordingViewProps): ReactElement {
+  const { isPaused, durationMs, sessionId } = activeWalk
+  return (
+    <>
+      <ScreenHeader title="Walk">
+        <View className="max-w-[65%] flex-row flex-wrap items-center justify-end gap-x-2">
+          <View
+            className={`size-2 rounded-full ${isPaused ? 'bg-muted-foreground' : 'bg-primary'}`}
+          />
+          <Text role="timer" className="font-mono">
+            {formatTimer(durationMs)}
+          </Text>
+          {isPaused ? <Badge label="Paused" /> : <GpsBadge accuracyM={accuracyM} />}
+        </View>
+      </ScreenHeader>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-2.5 px-4">
+        <CameraPanel
+          isActive={isCameraActive}
+          isPaused={isPaused}
+          isGpsPoor={getGpsQuality(accuracyM) === 'poor'}
+        />
+        <RecordingStatistics activeWalk={activeWalk} />
+        <LatestFrames sessionId={sessionId} />
+      </ScrollView>
+      <RecordingControls isPaused={isPaused} />
+    </>
+  )
+}

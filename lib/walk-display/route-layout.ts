@@ -1,0 +1,67 @@
+import type { WalkFrame } from '@/db/walk-frames'
+import { computeDisplacement } from '@/lib/location/geodesy'
+import { computeRange, getMidpoint, type Point, type Size } from '@/lib/walk-display/geometry'
+
+/** Keeps the route clear of the north arrow on the left and the scale bar at the bottom. */
+const MARGINS = { horizontal: 34, top: 16, bottom: 34 }
+/** Limits the zoom, so that GPS noise around one spot does not look like a route. */
+const MAX_PIXELS_PER_METRE = 4
+const MIN_VERTEX_SPACING = 2
+const MIN_MARKER_SPACING = 12
+const MAX_SCALE_BAR_WIDTH = 80
+
+export type RouteFrame = Pick<WalkFrame, 'lat' | 'lon' | 'hazards'>
+
+export interface RouteLayout {
+  /** Starts at the first frame and ends at the last. */
+  vertices: Point[]
+  hazardMarkers: Point[]
+  scaleBar: { lengthM: number; width: number; label: string }
+}
+
+/** Fits `frames`, which must not be empty, into `size` with north up and one scale on both axes. */
+export function computeRouteLayout(frames: readonly RouteFrame[], size: Size): RouteLayout {
+  const displacements = frames.map((frame) => computeDisplacement(frames[0], frame))
+  const eastRange = computeRange(displacements.map(({ eastM }) => eastM))
+  const northRange = computeRange(displacements.map(({ northM }) => northM))
+  const innerHeight = size.height - MARGINS.top - MARGINS.bottom
+  const pixelsPerMetre = Math.min(
+    MAX_PIXELS_PER_METRE,
+    (size.width - 2 * MARGINS.horizontal) / (eastRange.max - eastRange.min),
+    innerHeight / (northRange.max - northRange.min)
+  )
+  const originX = size.width / 2 - getMidpoint(eastRange) * pixelsPerMetre
+  const originY = MARGINS.top + innerHeight / 2 + getMidpoint(northRange) * pixelsPerMetre
+  const points = displacements.map(({ eastM, northM }) => ({
+    x: originX + eastM * pixelsPerMetre,
+    y: originY - northM * pixelsPerMetre,
+  }))
+  return {
+    vertices: [...decimatePoints(points.slice(0, -1), MIN_VERTEX_SPACING), ...points.slice(-1)],
+    hazardMarkers: decimatePoints(
+      points.filter((_, index) => frames[index].hazards.length > 0),
+      MIN_MARKER_SPACING
+    ),
+    scaleBar: computeScaleBar(pixelsPerMetre),
+  }
+}
+
+/** Drops each point that is closer than `minSpacing` to the previous point kept. */
+function decimatePoints(points: readonly Point[], minSpacing: number): Point[] {
+  let previous: Point | undefined
+  return points.filter((point) => {
+    if (previous && Math.hypot(point.x - previous.x, point.y - previous.y) < minSpacing)
+      return false
+    previous = point
+    return true
+  })
+}
+
+/** The longest bar of 1, 2 or 5 times a power of ten metres within `MAX_SCALE_BAR_WIDTH`. */
+function computeScaleBar(pixelsPerMetre: number): RouteLayout['scaleBar'] {
+  const maxLengthM = MAX_SCALE_BAR_WIDTH / pixelsPerMetre
+  const magnitudeM = 10 ** Math.floor(Math.log10(maxLengthM))
+  const lengthM = magnitudeM * ([5, 2].find((factor) => factor * magnitudeM <= maxLengthM) ?? 1)
+  const label = lengthM < 1000 ? `${lengthM} m` : `${lengthM / 1000} km`
+  return { lengthM, width: lengthM * pixelsPerMetre, label }
+}
