@@ -9,7 +9,7 @@ export interface PlaceDetails {
 }
 
 /** The fields that the exit detector maintains. Times are epoch milliseconds. */
-export interface PlacePresence {
+interface PlacePresence {
   insideState: 'inside' | 'outside' | 'unknown'
   lastInsideAt: number | null
   /** The last announced exit, which starts the cooldown. */
@@ -48,12 +48,16 @@ export async function insertPlace(sql: SqlConnection, place: Place): Promise<voi
   )
 }
 
-export async function updatePlaceDetails(sql: SqlConnection, place: Place): Promise<void> {
+export async function updatePlaceDetails(
+  sql: SqlConnection,
+  placeId: string,
+  { name, radiusM, reminderText }: PlaceDetails
+): Promise<void> {
   await sql.runAsync('UPDATE places SET name = ?, radiusM = ?, reminderText = ? WHERE id = ?', [
-    place.name,
-    place.radiusM,
-    place.reminderText,
-    place.id,
+    name,
+    radiusM,
+    reminderText,
+    placeId,
   ])
 }
 

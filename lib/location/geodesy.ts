@@ -2,7 +2,7 @@ import type { Coordinates } from '@/lib/device/location'
 
 const EARTH_RADIUS_M = 6_371_000
 export const RADIANS_PER_DEGREE = Math.PI / 180
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 export interface Displacement {
   eastM: number

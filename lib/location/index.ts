@@ -30,9 +30,15 @@ export function createLocationTracker(context: ModuleContext): LocationTracker {
 
   const isAllowed = (): boolean => isStarted && permissions.hasPermission('locationWhenInUse')
 
+  function selectProfile(): LocationProfile | null {
+    const demandedProfiles = [...demands].map(({ profile }) => profile)
+    // The travelling rule needs fixes even when there is no subscriber.
+    if (settings.store.getState().monitoring) demandedProfiles.push('balanced')
+    return PROFILES_FASTEST_FIRST.find((profile) => demandedProfiles.includes(profile)) ?? null
+  }
+
   function updateService(): Promise<void> {
-    const demandedProfiles = isAllowed() ? [...demands].map(({ profile }) => profile) : []
-    const profile = PROFILES_FASTEST_FIRST.find((name) => demandedProfiles.includes(name)) ?? null
+    const profile = isAllowed() ? selectProfile() : null
     if (profile) {
       unsubscribeFromService ??= location.subscribe(handleFix)
     } else {
@@ -98,7 +104,7 @@ export function createLocationTracker(context: ModuleContext): LocationTracker {
     requestFix: (request) => (isAllowed() ? requests.requestFix(request) : Promise.resolve(null)),
     ingestFixes(batch) {
       if (!isStarted) return
-      // Ends a task that an earlier process registered and nothing needs any more.
+      // A task that delivers fixes nobody needs has survived a failed attempt to end it.
       if (!unsubscribeFromService) return void updateService()
       const sortedFixes = batch.flatMap((fix) => sanitizeFix(fix) ?? [])
       sortedFixes.sort((left, right) => left.epochMs - right.epochMs).forEach(handleFix)
@@ -111,10 +117,9 @@ export function createLocationTracker(context: ModuleContext): LocationTracker {
           const names = ['locationWhenInUse', 'locationAlways'] as const
           if (names.some((name) => statuses[name] !== previousStatuses[name])) renewService()
         }),
+        settings.store.subscribe(() => void updateService()),
       ]
-      void refreshIsEnabled()
-      // While monitoring is on, subscribers follow, and a headless launch must keep its own task.
-      if (demands.size > 0 || !settings.store.getState().monitoring) void updateService()
+      renewService()
     },
     async stop() {
       const wasStarted = isStarted

@@ -22,7 +22,8 @@ export interface LocationTracker extends RuntimeModule {
   store: ReadonlyStore<LocationState>
   /**
    * Delivers valid fixes in order. The service runs at the fastest profile that any subscriber
-   * asks for, and only while location is permitted.
+   * asks for, at least `balanced` while monitoring is on, and only while location is permitted.
+   * `epochMs` decreases only when the clock has been set back.
    */
   subscribeToFixes(profile: LocationProfile, listener: (fix: LocationFix) => void): Unsubscribe
   /** At the timeout, resolves to the best fix seen, or null. Never prompts and never rejects. */

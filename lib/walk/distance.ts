@@ -1,20 +1,111 @@
-import type { LocationFix } from '@/lib/device/location'
-import { computeDistanceM } from '@/lib/location/geodesy'
+import type { Coordinates, LocationFix } from '@/lib/device/location'
+import { applyDisplacement, computeDisplacement, computeDistanceM } from '@/lib/location/geodesy'
+import { reportsMovement } from '@/lib/location/kinematics'
+import { createDistanceGate, MAX_RUNNING_SPEED_MPS, type TrackStep } from '@/lib/walk/distance-gate'
+
+/** The noise radius is this multiple of the stated accuracy, and at least the minimum. */
+const NOISE_RADIUS_FACTOR = 1.5
+const MIN_NOISE_RADIUS_M = 12
+/** Position change slower than this is receiver drift. */
+const DRIFT_SPEED_MPS = 0.2
+/** How long the position or the reported speed must indicate walking before it counts. */
+const START_DURATION_S = 3
+const STOP_DURATION_S = 10
+/** Receivers understate walking speed, so the bound that it gives needs headroom. */
+const SPEED_BOUND_FACTOR = 1.5
+/** Distance that was held back is released at this rate, on top of the current speed. */
+const CATCH_UP_SPEED_MPS = 1.5
 
 export interface DistanceFilter {
   /** Returns the metres that `fix` adds to the distance walked; never negative. */
   addFix(fix: LocationFix): number
 }
 
+/** A straight stretch of the track. Measuring along it cancels the zigzag of single fixes. */
+interface Segment {
+  origin: Coordinates
+  /** The greatest distance from `origin` so far. */
+  lengthM: number
+  /** The greatest length that the reported speeds allow. */
+  boundM: number
+  countedM: number
+}
+
 /** One filter measures one uninterrupted stretch: create another after a pause. */
 export function createDistanceFilter(): DistanceFilter {
-  let previousFix: LocationFix | null = null
+  const gate = createDistanceGate()
+  let previousStep: TrackStep | null = null
+  let segment = createSegment({ lat: 0, lon: 0 })
+  let isWalking = false
+  /** How long the fixes have contradicted `isWalking`. */
+  let contradictionS = 0
+  let backlogM = 0
+
+  function trackStanding({ from, to, elapsedS }: TrackStep): void {
+    const previousDistanceM = computeDistanceM(segment.origin, from)
+    const distanceM = computeDistanceM(segment.origin, to)
+    const driftM = DRIFT_SPEED_MPS * elapsedS
+    const isAdvancing = distanceM - previousDistanceM > driftM
+    const isReported = reportsMovement(from) && reportsMovement(to)
+    if (!isAdvancing && !isReported) segment.origin = moveTowards(segment.origin, to, driftM)
+    segment.boundM = Math.min(segment.boundM, distanceM)
+    // A position shift also leaves the noise radius, but then stays where it is.
+    const isDeparting = isAdvancing && previousDistanceM > getNoiseRadiusM(from)
+    contradictionS = isReported || isDeparting ? contradictionS + elapsedS : 0
+    if (contradictionS < START_DURATION_S || distanceM < to.accuracyM) return
+    isWalking = true
+    contradictionS = 0
+  }
+
+  function trackWalking({ to, elapsedS }: TrackStep): void {
+    const distanceM = computeDistanceM(segment.origin, to)
+    const isAdvancing = distanceM - segment.lengthM > DRIFT_SPEED_MPS * elapsedS
+    contradictionS = isAdvancing || reportsMovement(to) ? 0 : contradictionS + elapsedS
+    segment.lengthM = Math.max(segment.lengthM, distanceM)
+    const countedM = Math.min(segment.lengthM, segment.boundM)
+    backlogM += countedM - segment.countedM
+    segment.countedM = countedM
+    if (contradictionS >= STOP_DURATION_S) {
+      isWalking = false
+      contradictionS = 0
+    }
+    if (!isWalking || distanceM >= getNoiseRadiusM(to)) segment = createSegment(to)
+  }
+
   return {
     addFix(fix) {
-      if (fix.accuracyM > 50) return 0
-      const distanceM = previousFix ? computeDistanceM(previousFix, fix) : 0
-      previousFix = fix
-      return distanceM
+      const step = gate.addFix(fix)
+      if (!step) return 0
+      if (step.from !== previousStep?.to) segment = createSegment(step.from)
+      previousStep = step
+      const stepBoundM = getSpeedBoundMps(step) * step.elapsedS
+      segment.boundM += stepBoundM
+      if (!isWalking) trackStanding(step)
+      if (isWalking) trackWalking(step)
+      const stepM = Math.min(stepBoundM, computeDistanceM(step.from, fix))
+      const releasedM = Math.min(backlogM, stepM + CATCH_UP_SPEED_MPS * step.elapsedS)
+      backlogM -= releasedM
+      return releasedM
     },
   }
+}
+
+function createSegment(origin: Coordinates): Segment {
+  return { origin, lengthM: 0, boundM: 0, countedM: 0 }
+}
+
+function getNoiseRadiusM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_NOISE_RADIUS_M, NOISE_RADIUS_FACTOR * accuracyM)
+}
+
+/** Android reports a missing speed as 0, so only a positive value is a measurement. */
+function getSpeedBoundMps({ from, to }: TrackStep): number {
+  const speedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0)
+  return speedMps > 0 ? SPEED_BOUND_FACTOR * speedMps : MAX_RUNNING_SPEED_MPS
+}
+
+function moveTowards(origin: Coordinates, target: Coordinates, maxDistanceM: number): Coordinates {
+  const { eastM, northM } = computeDisplacement(origin, target)
+  const ratio = Math.min(1, maxDistanceM / Math.hypot(eastM, northM))
+  return applyDisplacement(origin, { eastM: eastM * ratio, northM: northM * ratio })
 }
