@@ -33,7 +33,6 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`
-const TRUNCATE_WAL = 'PRAGMA wal_checkpoint(TRUNCATE)'
 
 export function createDatabase(openConnection: OpenSqlConnection): Database {
   const listeners = new Set<(changedTables: readonly TableName[]) => void>()
@@ -72,14 +71,15 @@ export function createDatabase(openConnection: OpenSqlConnection): Database {
       }),
     async erase(changedTables, task) {
       const result = await write(changedTables, task)
-      // The deletion is committed; after a failure here the next checkpoint removes the bytes.
-      await read((sql) => sql.execAsync(TRUNCATE_WAL)).catch(() => undefined)
+      await read(truncateWal)
       return result
     },
     async eraseAllRows() {
       const statements = TABLE_NAMES.map((tableName) => `DELETE FROM ${tableName};`).join('')
       await write(TABLE_NAMES, (sql) => sql.execAsync(statements))
-      await read((sql) => sql.execAsync(`VACUUM; ${TRUNCATE_WAL}`))
+      // VACUUM needs free space. Without it the file stays large, but its pages are zeroed.
+      await read((sql) => sql.execAsync('VACUUM')).catch(() => undefined)
+      await read(truncateWal)
     },
     getByteCount: () => read(getDatabaseByteCount),
     subscribe(listener) {
@@ -94,11 +94,17 @@ async function openMigratedConnection(openConnection: OpenSqlConnection): Promis
   try {
     await connection.execAsync(CONNECTION_PRAGMAS)
     await applyMigrations(connection)
+    await truncateWal(connection)
     return connection
   } catch (error) {
     await connection.closeAsync()
     throw error
   }
+}
+
+/** Removes deleted bytes from both files. After a failure or a kill, the next launch repeats it. */
+async function truncateWal(sql: SqlConnection): Promise<void> {
+  await sql.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined)
 }
 
 async function getDatabaseByteCount(sql: SqlConnection): Promise<number> {
