@@ -28,6 +28,8 @@ export interface Permissions extends RuntimeModule {
   requestPermission(name: PermissionName): Promise<PermissionStatus>
   /** Prompts where the system still will, and otherwise opens the system settings. Never rejects. */
   requestOrOpenSettings(name: PermissionName): Promise<void>
+  /** Opens the app's page in the system settings. Never rejects. */
+  openSystemSettings(): Promise<void>
 }
 
 export function isPermitted(status: PermissionStatus): boolean {
@@ -86,13 +88,18 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     return store.getState()[name]
   }
 
+  function openSystemSettings(): Promise<void> {
+    return permissions.openSystemSettings().catch(() => undefined)
+  }
+
   return {
     store,
     requestPermission,
+    openSystemSettings,
     hasPermission: (name) => isPermitted(store.getState()[name]),
     async requestOrOpenSettings(name) {
       if (shouldOpenSettings(store.getState(), name)) {
-        await permissions.openSystemSettings().catch(() => undefined)
+        await openSystemSettings()
       } else {
         await requestPermission(name)
       }

@@ -14,10 +14,21 @@ export const SETTING_RANGES = {
 } as const
 
 const enabledSchema = v.fallback(v.boolean(), true)
-const minuteOfDaySchema = v.fallback(
-  v.nullable(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(24 * 60 - 1))),
-  null
+const minuteOfDaySchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(24 * 60 - 1))
+const quietBoundSchema = v.fallback(v.nullable(minuteOfDaySchema), null)
+
+export const quietHoursSchema = v.pipe(
+  v.object({ quietStart: minuteOfDaySchema, quietEnd: minuteOfDaySchema }),
+  v.forward(
+    v.check(
+      ({ quietStart, quietEnd }) => quietStart !== quietEnd,
+      'Choose different start and end times.'
+    ),
+    ['quietEnd']
+  )
 )
+
+export type QuietHours = v.InferOutput<typeof quietHoursSchema>
 
 /** Each field falls back separately, so one missing or invalid field does not reset the others. */
 const settingsSchema = v.object({
@@ -32,8 +43,10 @@ const settingsSchema = v.object({
   voiceRate: createRangeSchema('voiceRate'),
   walkIntervalM: createRangeSchema('walkIntervalM'),
   /** Local minute of the day. Quiet hours are off while either bound is null. */
-  quietStart: minuteOfDaySchema,
-  quietEnd: minuteOfDaySchema,
+  quietStart: quietBoundSchema,
+  quietEnd: quietBoundSchema,
+  /** The bounds that switching quiet hours on applies. */
+  preferredQuietHours: v.fallback(quietHoursSchema, { quietStart: 22 * 60, quietEnd: 7 * 60 }),
   /** Epoch milliseconds at which the snooze began. */
   snoozedAt: v.fallback(v.nullable(v.number()), null),
   engineMode: v.fallback(v.picklist(['auto', 'rulesOnly']), 'auto'),
@@ -50,11 +63,26 @@ export interface SettingsModule extends RuntimeModule {
    * closes, so that monitoring can be switched off on a full disk, and the user is told.
    */
   updateSettings(changes: Partial<Settings>): Promise<void>
+  /** Null switches quiet hours off and keeps `preferredQuietHours`. */
+  setQuietHours(hours: QuietHours | null): Promise<void>
+  /** Leaves `monitoring` and `snoozedAt` unchanged, because they are Home's controls. */
+  restoreDefaults(): Promise<void>
 }
 
 export function createSettings(database: Database, notices: Notices): SettingsModule {
   const storedSettings = createStoredValue(database, 'settings', settingsSchema)
   const store = createStore<Settings>(() => DEFAULT_SETTINGS)
+
+  async function updateSettings(changes: Partial<Settings>): Promise<void> {
+    store.setState(v.parse(settingsSchema, { ...store.getState(), ...changes }))
+    await storedSettings.saveValue(store.getState()).catch(() =>
+      notices.showNotice({
+        severity: 'warning',
+        title: 'Couldn’t save that setting',
+        message: 'It applies until Clamour closes. Your phone may be short of space.',
+      })
+    )
+  }
 
   return {
     store,
@@ -64,15 +92,14 @@ export function createSettings(database: Database, notices: Notices): SettingsMo
     async stop() {
       store.setState(DEFAULT_SETTINGS)
     },
-    async updateSettings(changes) {
-      store.setState(v.parse(settingsSchema, { ...store.getState(), ...changes }))
-      await storedSettings.saveValue(store.getState()).catch(() =>
-        notices.showNotice({
-          severity: 'warning',
-          title: 'Couldn’t save that setting',
-          message: 'It applies until Clamour closes. Your phone may be short of space.',
-        })
-      )
+    updateSettings,
+    setQuietHours: (hours) =>
+      updateSettings(
+        hours ? { ...hours, preferredQuietHours: hours } : { quietStart: null, quietEnd: null }
+      ),
+    restoreDefaults() {
+      const { monitoring, snoozedAt } = store.getState()
+      return updateSettings({ ...DEFAULT_SETTINGS, monitoring, snoozedAt })
     },
   }
 }

@@ -51,6 +51,9 @@ function RouteStack(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="place/[id]" />
         <Stack.Screen name="walks/[id]" />
+        <Stack.Screen name="settings/permissions" />
+        <Stack.Screen name="settings/privacy" />
+        <Stack.Screen name="settings/credits" />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="welcome" />
