@@ -21,8 +21,9 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
     return fix && sanitizeFix(fix)
   }
 
-  const requestFix: FixRequests['requestFix'] = ({ maxAgeMs, targetAccuracyM, timeoutMs }) =>
+  const requestFix: FixRequests['requestFix'] = (request) =>
     new Promise((resolve) => {
+      const { maxAgeMs, targetAccuracyM, timeoutMs, signal, onProgress } = request
       const startMs = clock.getMonotonicMs()
       let bestFix: LocationFix | null = null
 
@@ -36,7 +37,10 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
       function considerFix(fix: LocationFix | null): void {
         const ageLimitMs = maxAgeMs + clock.getMonotonicMs() - startMs
         if (!fix || Math.abs(clock.getEpochMs() - fix.epochMs) > ageLimitMs) return
-        if (!bestFix || fix.accuracyM <= bestFix.accuracyM) bestFix = fix
+        if (!pendingRequests.has(settleRequest) || fix.accuracyM > (bestFix ?? fix).accuracyM)
+          return
+        bestFix = fix
+        onProgress?.(fix)
         if (fix.accuracyM <= targetAccuracyM) settleRequest()
       }
 
@@ -48,6 +52,7 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
       }
 
       pendingRequests.add(settleRequest)
+      signal?.addEventListener('abort', settleRequest)
       const cancelTimer = clock.setTimeout(settleRequest, timeoutMs)
       // At the balanced rate the next fix could be a minute away.
       const unsubscribe = source.subscribeToFixes('nearPlace', considerFix)

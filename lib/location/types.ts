@@ -15,6 +15,10 @@ export interface FixRequest {
   /** The request resolves as soon as a fix is at least this accurate. */
   targetAccuracyM: number
   timeoutMs: number
+  /** Ends the request early, as the timeout does. */
+  signal?: AbortSignal
+  /** Called with each fix that is the best so far. */
+  onProgress?(fix: LocationFix): void
 }
 
 /** The only user of `LocationService`: validates fixes and shares one stream between consumers. */

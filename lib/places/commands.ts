@@ -5,20 +5,13 @@ import {
   type Place,
   type PlaceDetails,
 } from '@/db/places'
-import {
-  classifyFix,
-  MAX_PLACE_ACCURACY_M,
-  type PendingCrossings,
-} from '@/lib/detectors/place-exit'
+import { classifyFix, type PendingCrossings } from '@/lib/detectors/place-exit'
 import type { Coordinates } from '@/lib/device/location'
 import type { FeatureContext } from '@/lib/feature-context'
+import { isCurrentFix } from '@/lib/places/availability'
 import type { PlaceRepository } from '@/lib/places/repository'
 import { placeDetailsSchema } from '@/lib/places/schema'
-import { isYoungerThan, MINUTE_MS } from '@/lib/utils/time'
 import * as v from 'valibot'
-
-/** Two intervals of the balanced location rate. */
-const MAX_CURRENT_FIX_AGE_MS = 2 * MINUTE_MS
 
 /** Each command rejects, and changes nothing, when `details` are invalid or the write fails. */
 export interface PlaceCommands {
@@ -35,10 +28,7 @@ export function createPlaceCommands(
 ): PlaceCommands {
   function recomputePresence(place: Place): Place {
     const fix = location.store.getState().latestFix
-    const isCurrent = fix && isYoungerThan(clock, fix.epochMs, MAX_CURRENT_FIX_AGE_MS)
-    if (!isCurrent || fix.accuracyM > MAX_PLACE_ACCURACY_M) {
-      return { ...place, insideState: 'unknown' }
-    }
+    if (!isCurrentFix(clock, fix)) return { ...place, insideState: 'unknown' }
     const insideState = classifyFix(place, fix)
     const lastInsideAt = insideState === 'inside' ? fix.epochMs : place.lastInsideAt
     return { ...place, insideState, lastInsideAt }

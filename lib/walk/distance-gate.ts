@@ -2,7 +2,7 @@ import type { LocationFix } from '@/lib/device/location'
 import { computeDistanceM } from '@/lib/location/geodesy'
 import { computeElapsedS } from '@/lib/location/kinematics'
 
-const MAX_WALK_ACCURACY_M = 50
+export const MAX_WALK_ACCURACY_M = 50
 export const MAX_RUNNING_SPEED_MPS = 7
 /** The straight line across a longer interval without fixes is not counted. */
 const MAX_GAP_S = 90

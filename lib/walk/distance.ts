@@ -50,7 +50,7 @@ export function createDistanceFilter(): DistanceFilter {
     if (!isAdvancing && !isReported) segment.origin = moveTowards(segment.origin, to, driftM)
     segment.boundM = Math.min(segment.boundM, distanceM)
     // A position shift also leaves the noise radius, but then stays where it is.
-    const isDeparting = isAdvancing && previousDistanceM > getNoiseRadiusM(from)
+    const isDeparting = isAdvancing && previousDistanceM > getDepartureRadiusM(from)
     contradictionS = isReported || isDeparting ? contradictionS + elapsedS : 0
     if (contradictionS < START_DURATION_S || distanceM < to.accuracyM) return
     isWalking = true
@@ -96,6 +96,11 @@ function createSegment(origin: Coordinates): Segment {
 
 function getNoiseRadiusM({ accuracyM }: LocationFix): number {
   return Math.max(MIN_NOISE_RADIUS_M, NOISE_RADIUS_FACTOR * accuracyM)
+}
+
+/** A reported speed of 0 suggests standing, so the position needs twice the evidence. */
+function getDepartureRadiusM(fix: LocationFix): number {
+  return (fix.speedMps === 0 ? 2 : 1) * getNoiseRadiusM(fix)
 }
 
 /** Android reports a missing speed as 0, so only a positive value is a measurement. */

@@ -1,0 +1,34 @@
+import { PlaceList } from '@/components/places/place-list'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Screen, ScreenHeader } from '@/components/ui/screen'
+import { useRuntime } from '@/hooks/use-runtime'
+import { router } from 'expo-router'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+
+export function PlacesScreen(): ReactElement {
+  const places = useStore(useRuntime().places.store, (state) => state.places)
+  return (
+    <Screen>
+      <ScreenHeader title="Places" />
+      {places.length > 0 ? (
+        <PlaceList places={places} />
+      ) : (
+        <EmptyState
+          icon={MapPin}
+          title="No places yet — add where you are"
+          message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
+        />
+      )}
+      <Button
+        icon={Plus}
+        label="Add where I am"
+        onPress={() => router.navigate('/place/new')}
+        className="mx-4 mb-4 mt-2"
+      />
+    </Screen>
+  )
+}
