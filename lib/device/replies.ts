@@ -1,5 +1,7 @@
 import type { SensorSnapshot } from '@/lib/monitoring/types'
 
+export const WEATHER_TIMEOUT_MS = 5000
+
 export interface WeatherReport {
   /** A lower-case noun phrase, such as "light rain". */
   condition: string
