@@ -1,3 +1,4 @@
+import { ActivityPulse } from '@/components/ask/activity-pulse'
 import { RemarkBadges } from '@/components/remarks/remark-badges'
 import { WeatherAttribution } from '@/components/remarks/weather-attribution'
 import { Card } from '@/components/ui/card'
@@ -23,18 +24,40 @@ import { useStore } from 'zustand'
 const REMARK_DISPLAY_DURATION_MS = 10 * MINUTE_MS
 const LONG_TEXT_LENGTH = 70
 
-const PHASE_TEXTS = { listening: 'I’m listening, dear.', thinking: 'Let me see…' }
-
 export function SpeechBubble(): ReactElement {
-  const { text, remark } = useBubbleContent()
-  const caption = useCaption(remark)
+  const phase = useStore(useRuntime().replies.store, (state) => state.phase)
   return (
     <Card
       testID="speech-bubble"
       className="min-h-[120px] flex-1 justify-center gap-1.5 rounded-3xl rounded-bl px-3.5">
-      {remark?.questionText ? (
-        <Text variant="secondary" numberOfLines={2}>{`“${remark.questionText}”`}</Text>
-      ) : null}
+      {phase === 'idle' ? <RemarkContent /> : null}
+      {phase === 'listening' ? <Text variant="speech">I’m listening, dear.</Text> : null}
+      {phase === 'thinking' ? <ThinkingContent /> : null}
+    </Card>
+  )
+}
+
+function ThinkingContent(): ReactElement {
+  const questionText = useStore(useRuntime().replies.store, (state) => state.questionText)
+  return (
+    <>
+      <QuotedQuestion text={questionText} />
+      <Text variant="speech">Let me see…</Text>
+      <ActivityPulse phase="thinking" />
+    </>
+  )
+}
+
+function QuotedQuestion({ text }: { text?: string | null }): ReactElement | null {
+  return text ? <Text variant="secondary" numberOfLines={2}>{`“${text}”`}</Text> : null
+}
+
+function RemarkContent(): ReactElement {
+  const { text, remark } = useBubbleContent()
+  const caption = useCaption(remark)
+  return (
+    <>
+      <QuotedQuestion text={remark?.questionText} />
       <Text variant="speech" className={text.length > LONG_TEXT_LENGTH ? 'text-base' : 'text-lg'}>
         {text}
       </Text>
@@ -48,20 +71,18 @@ export function SpeechBubble(): ReactElement {
         </View>
       ) : null}
       {remark?.hasWeather ? <WeatherAttribution /> : null}
-    </Card>
+    </>
   )
 }
 
 function useBubbleContent(): { text: string; remark?: LatestRemark } {
-  const { speech, remarks, replies, services } = useRuntime()
+  const { speech, remarks, services } = useRuntime()
   const [isMonitoring] = useSetting('monitoring')
   const activeRequest = useStore(speech.store, (state) => state.activeRequest)
-  const phase = useStore(replies.store, (state) => state.phase)
   const remark = useStore(remarks.store, (state) => state.latestRemark)
   const isRecent = useCurrentTime(
     () => remark && isYoungerThan(services.clock, remark.createdAt, REMARK_DISPLAY_DURATION_MS)
   )
-  if (phase !== 'idle') return { text: PHASE_TEXTS[phase] }
   if (activeRequest && activeRequest.id !== remark?.id) return { text: activeRequest.text }
   const wasRequested = remark?.kind === 'answer' || remark?.kind === 'status'
   if (remark && (activeRequest || (isRecent && (isMonitoring || wasRequested)))) {

@@ -1,15 +1,38 @@
 import type { FeatureContext } from '@/lib/feature-context'
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 import type { Places } from '@/lib/places'
+import type { RemarkDraft } from '@/lib/remarks'
 import type { SpeechQueue } from '@/lib/remarks/speech-queue'
+import { startDictation, type Dictation, type DictationError } from '@/lib/replies/dictation'
+import { createAnswerDraft, createStatusDraft, type QuestionDraft } from '@/lib/replies/drafts'
+import type { ObservationContext } from '@/lib/replies/observations'
+import { validateQuestionText, type QuestionTextError } from '@/lib/replies/question-text'
+import { createCancellationScope, type CancellationScope } from '@/lib/utils/cancellation-scope'
+import { createWeather } from '@/lib/weather'
 import { createStore } from 'zustand/vanilla'
 
+/** Describes the latest request. An earlier one that is still pending is answered all the same. */
 export interface RepliesState {
   phase: 'idle' | 'listening' | 'thinking'
+  /** The live transcript while listening and the question while thinking; otherwise ''. */
+  questionText: string
 }
 
+export interface VoiceQuestionResult {
+  transcript: string
+  error: DictationError | QuestionTextError | null
+}
+
+/** No promise rejects. Each resolves once the reply is logged and offered to speech. */
 export interface Replies extends RuntimeModule {
   store: ReadonlyStore<RepliesState>
+  /** Calls made while a summary is pending share that summary. */
+  requestStatus(): Promise<void>
+  askQuestion(text: string): Promise<QuestionTextError | null>
+  /** Opens the microphone, prompting for permission if needed, and answers what is said. */
+  askByVoice(): Promise<VoiceQuestionResult>
+  finishListening(): void
+  cancelListening(): void
 }
 
 interface RepliesContext extends FeatureContext {
@@ -17,10 +40,86 @@ interface RepliesContext extends FeatureContext {
   speech: SpeechQueue
 }
 
-export function createReplies(_context: RepliesContext): Replies {
+const IDLE_STATE: RepliesState = { phase: 'idle', questionText: '' }
+
+export function createReplies(context: RepliesContext): Replies {
+  const { services, remarks, speech } = context
+  const store = createStore(() => IDLE_STATE)
+  const weather = createWeather(context)
+  let activeScope: CancellationScope | null = null
+  let activeDictation: Dictation | null = null
+  let pendingStatus: Promise<void> | null = null
+  let latestReplyId: string | null = null
+
+  const cancelListening = (): void => activeDictation?.cancelDictation()
+
+  /** The previous reply can take longer to speak than the new one may wait. */
+  function interruptPreviousReply(): void {
+    if (speech.store.getState().activeRequest?.id !== latestReplyId) return
+    const resumeSpeech = speech.suspendSpeech()
+    resumeSpeech()
+  }
+
+  async function publishReply(
+    questionText: string,
+    createDraft: (observationContext: ObservationContext) => Promise<RemarkDraft>
+  ): Promise<void> {
+    const scope = activeScope
+    if (!scope) return
+    cancelListening()
+    interruptPreviousReply()
+    const thinkingState: RepliesState = { phase: 'thinking', questionText }
+    store.setState(thinkingState, true)
+    const draft = await createDraft({ ...context, weather, clock: scope.clock })
+    if (!scope.isCancelled()) latestReplyId = (await remarks.publishRemark(draft)).id
+    if (store.getState() === thinkingState) store.setState(IDLE_STATE)
+  }
+
+  async function answerQuestion({ input, text }: QuestionDraft): Promise<QuestionTextError | null> {
+    const error = validateQuestionText(text)
+    if (error) return error
+    const question = { input, text: text.trim() }
+    await publishReply(question.text, (draftContext) => createAnswerDraft(draftContext, question))
+    return null
+  }
+
+  async function askByVoice(): Promise<VoiceQuestionResult> {
+    if (!activeScope) return { transcript: '', error: 'cancelled' }
+    cancelListening()
+    const dictation = startDictation(context, (questionText) =>
+      store.setState({ phase: 'listening', questionText })
+    )
+    activeDictation = dictation
+    const { transcript, error } = await dictation.completion
+    if (activeDictation === dictation) {
+      activeDictation = null
+      if (store.getState().phase === 'listening') store.setState(IDLE_STATE)
+    }
+    return {
+      transcript,
+      error: error ?? (await answerQuestion({ input: 'voice', text: transcript })),
+    }
+  }
+
   return {
-    store: createStore<RepliesState>(() => ({ phase: 'idle' })),
-    async start() {},
-    async stop() {},
+    store,
+    askByVoice,
+    cancelListening,
+    finishListening: () => activeDictation?.finishDictation(),
+    askQuestion: (text) => answerQuestion({ input: 'text', text }),
+    requestStatus: () =>
+      (pendingStatus ??= publishReply('', createStatusDraft).finally(() => (pendingStatus = null))),
+    async start() {
+      await weather.start()
+      activeScope = createCancellationScope(services.clock)
+    },
+    async stop() {
+      cancelListening()
+      activeScope?.cancelScope()
+      activeScope = null
+      pendingStatus = null
+      store.setState(IDLE_STATE)
+      await weather.stop()
+    },
   }
 }

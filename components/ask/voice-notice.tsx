@@ -1,0 +1,125 @@
+import { useAnnouncement } from '@/components/ask/use-announcement'
+import { Banner } from '@/components/ui/banner'
+import { Button, IconButton } from '@/components/ui/button'
+import { useRuntime } from '@/hooks/use-runtime'
+import type { Notice } from '@/lib/notices'
+import { isPermitted, requiresSystemSettings } from '@/lib/permissions'
+import type { DictationPermission } from '@/lib/replies/dictation'
+import MicOff from 'lucide-react-native/icons/mic-off'
+import X from 'lucide-react-native/icons/x'
+import { useEffect, type ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+import { useStore } from 'zustand'
+
+const EXPLANATIONS = {
+  microphone: {
+    title: 'The microphone isn’t allowed',
+    message: 'Allow it to ask out loud, or type your question. Your voice stays on this phone.',
+  },
+  speechRecognition: {
+    title: 'Speech recognition isn’t allowed',
+    message: 'Allow it to ask out loud, or type your question. It runs only on this phone.',
+  },
+  unsupported: {
+    title: 'Voice questions aren’t available',
+    message:
+      'This phone can’t recognise English without sending your voice away. Type your question instead.',
+  },
+  modelMissing: {
+    title: 'Voice questions need a download',
+    message:
+      'Your phone needs its English speech pack to understand you without sending your voice away.',
+  },
+  empty: {
+    title: 'Pearl didn’t hear anything',
+    message: 'Tap the mic and try again, or type your question.',
+  },
+  failed: {
+    title: 'Pearl couldn’t listen',
+    message: 'Another app may be using the microphone. Try again, or type your question.',
+  },
+}
+
+const DOWNLOAD_REQUESTED_NOTICE: Notice = {
+  severity: 'info',
+  title: 'Download requested',
+  message: 'Try the mic again once your phone has the speech pack.',
+}
+const DOWNLOAD_FAILED_NOTICE: Notice = {
+  severity: 'warning',
+  title: 'Couldn’t download the speech pack',
+  message: 'Check your connection, then tap the mic to try again.',
+}
+
+export type VoiceNoticeKind = keyof typeof EXPLANATIONS
+
+interface DismissProps {
+  onDismiss(): void
+}
+
+export function VoiceNotice({
+  kind,
+  onDismiss,
+}: DismissProps & { kind: VoiceNoticeKind }): ReactElement {
+  const { title, message } = EXPLANATIONS[kind]
+  useAnnouncement(`${title}. ${message}`)
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      className="max-h-60 grow-0"
+      contentContainerClassName="gap-2 px-4">
+      <Banner role="alert" severity="warning" icon={MicOff} title={title} message={message}>
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          color="warning-foreground"
+          onPress={onDismiss}
+          className="-mx-2"
+        />
+      </Banner>
+      {kind === 'microphone' || kind === 'speechRecognition' ? (
+        <PermissionButton name={kind} onDismiss={onDismiss} />
+      ) : null}
+      {kind === 'modelMissing' ? <DownloadButton onDismiss={onDismiss} /> : null}
+    </ScrollView>
+  )
+}
+
+function PermissionButton({
+  name,
+  onDismiss,
+}: DismissProps & { name: DictationPermission }): ReactElement {
+  const { permissions } = useRuntime()
+  const status = useStore(permissions.store, (statuses) => statuses[name])
+  useEffect(() => {
+    if (isPermitted(status)) onDismiss()
+  }, [status, onDismiss])
+  return (
+    <Button
+      variant="outline"
+      size="compact"
+      label={requiresSystemSettings(status) ? 'Open settings' : 'Allow access'}
+      onPress={() => void permissions.requestOrOpenSettings(name)}
+    />
+  )
+}
+
+function DownloadButton({ onDismiss }: DismissProps): ReactElement {
+  const { services, notices } = useRuntime()
+  function requestDownload(): void {
+    onDismiss()
+    notices.showNotice(DOWNLOAD_REQUESTED_NOTICE)
+    services.speechRecognizer
+      .requestModelDownload()
+      .catch(() => notices.showNotice(DOWNLOAD_FAILED_NOTICE))
+  }
+  return (
+    <Button
+      variant="outline"
+      size="compact"
+      label="Download speech pack"
+      onPress={requestDownload}
+    />
+  )
+}
