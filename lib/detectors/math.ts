@@ -1,0 +1,25 @@
+export interface Vector {
+  x: number
+  y: number
+  z: number
+}
+
+export function computeMagnitude({ x, y, z }: Vector): number {
+  return Math.sqrt(x * x + y * y + z * z)
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value))
+}
+
+/** The weight of a new sample in a first-order low-pass filter, at any sample interval. */
+export function computeFilterGain(intervalMs: number, timeConstantMs: number): number {
+  return intervalMs / (intervalMs + timeConstantMs)
+}
+
+/** Moves `vector` the fraction `gain` of the way to `target`, in place. */
+export function interpolateVector(vector: Vector, target: Vector, gain: number): void {
+  vector.x += gain * (target.x - vector.x)
+  vector.y += gain * (target.y - vector.y)
+  vector.z += gain * (target.z - vector.z)
+}
