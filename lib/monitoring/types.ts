@@ -1,4 +1,4 @@
-import type { SensorDetectorKind, SensorEvent } from '@/lib/detectors/events'
+import type { SensorEvent } from '@/lib/detectors/events'
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 
 export type ReadingName =
@@ -46,15 +46,18 @@ export interface Monitor extends RuntimeModule {
    * while monitoring is off. It does not switch detectors on.
    */
   retainReadings(readingNames: readonly ReadingName[]): () => void
-  /** Makes the current pressure the baseline. Resolves to false when there is no pressure. */
-  setReference(): Promise<boolean>
+  /**
+   * Declares the current pressure to be `relAltM` (default 0) above the reference. Resolves to false
+   * when there is no pressure. Rejects, with the reference in effect, when it cannot be stored.
+   */
+  setReference(relAltM?: number): Promise<boolean>
   /**
    * Installs a function that is offered each of the phone's events before it is published. When it
    * returns true it has taken the event over, and may later pass it to `publishEvent`.
    */
   setEventInterceptor(interceptEvent: ((event: SensorEvent) => boolean) | null): void
-  publishEvent(event: SensorEvent): Promise<void>
+  /** `createdAt` is the remark's time in epoch milliseconds, by default now. */
+  publishEvent(event: SensorEvent, createdAt?: number): Promise<void>
   /** Applies an event that the watch detected `ageMs` ago to the cooldowns and the shake tile. */
   applyExternalEvent(event: SensorEvent, ageMs: number): void
-  getRemainingCooldownMs(kind: SensorDetectorKind): number
 }
