@@ -1,7 +1,18 @@
-import type { LocationTracker } from '@/lib/location/types'
-import type { ModuleContext, ReadonlyStore, RuntimeModule } from '@/lib/module'
-import type { Remarks } from '@/lib/remarks'
+import type { CancelTimer } from '@/lib/device/clock'
+import type { BackgroundAction, ServiceNotification } from '@/lib/device/system'
+import type { FeatureContext } from '@/lib/feature-context'
+import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
+import { getExitBlocker } from '@/lib/places/availability'
+import { getSnoozeEndMs } from '@/lib/remarks/silence'
+import { describeService } from '@/lib/service-notification'
+import type { Unsubscribe } from '@/lib/utils/emitter'
+import { awaitWithTimeout } from '@/lib/utils/timeout'
+import type { WalkRecorder } from '@/lib/walk/types'
 import { createStore } from 'zustand/vanilla'
+
+const SERVICE_TIMEOUT_MS = 5000
+/** Timers pause while the device sleeps, so the end of a snooze is polled rather than awaited. */
+const SNOOZE_POLL_INTERVAL_MS = 15_000
 
 export interface BackgroundState {
   /** Why monitoring works only while the app is open; null when it also works locked, or is off. */
@@ -10,17 +21,126 @@ export interface BackgroundState {
 
 export interface BackgroundMonitoring extends RuntimeModule {
   store: ReadonlyStore<BackgroundState>
+  /** Asks for the foreground service again, as every return to the foreground does. */
+  renewService(): void
 }
 
-interface BackgroundContext extends ModuleContext {
-  remarks: Remarks
-  location: LocationTracker
+interface BackgroundContext extends FeatureContext {
+  walk: WalkRecorder
 }
 
-export function createBackgroundMonitoring(_context: BackgroundContext): BackgroundMonitoring {
+/**
+ * Runs Android's foreground service while a detector or a walk needs it. On iOS the location
+ * tracker's updates keep the process running, and this module only reports when they cannot.
+ */
+export function createBackgroundMonitoring(context: BackgroundContext): BackgroundMonitoring {
+  const { services, settings, permissions, remarks, location, walk } = context
+  const { background, appState, clock } = services
+  const store = createStore<BackgroundState>(() => ({ limitation: null }))
+  let subscriptions: Unsubscribe[] = []
+  let cancelSnoozePoll: CancelTimer | undefined
+  /** The latest request for the service, or null while it is not needed. */
+  let serviceRequest: { notification: ServiceNotification; hasFailed: boolean } | null = null
+
+  function updateExecution(): void {
+    const isNeeded =
+      hasActiveDetector(context) || walk.store.getState().activeWalk?.isPaused === false
+    if (background.mechanism === 'foregroundService') void updateService(isNeeded)
+    updateLimitation()
+  }
+
+  async function updateService(isNeeded: boolean): Promise<void> {
+    cancelSnoozePoll?.()
+    if (!isNeeded) return stopService()
+    // Android refuses a start from the background, as in a launch by the location task.
+    if (!serviceRequest && !appState.isForeground()) return
+    if (getSnoozeEndMs(clock, settings.store.getState().snoozedAt) !== null) {
+      cancelSnoozePoll = clock.setTimeout(updateExecution, SNOOZE_POLL_INTERVAL_MS)
+    }
+    const notification = describeService(clock, settings.store.getState())
+    if (notification.body !== serviceRequest?.notification.body) await startService(notification)
+  }
+
+  async function startService(notification: ServiceNotification): Promise<void> {
+    const request = { notification, hasFailed: serviceRequest?.hasFailed ?? false }
+    serviceRequest = request
+    request.hasFailed = !(await tryServiceCall(() => background.startService(notification)))
+    if (serviceRequest === request) updateLimitation()
+  }
+
+  async function stopService(): Promise<void> {
+    if (!serviceRequest) return
+    serviceRequest = null
+    await tryServiceCall(() => background.stopService())
+  }
+
+  async function tryServiceCall(callService: () => Promise<void>): Promise<boolean> {
+    try {
+      await awaitWithTimeout(clock, callService(), SERVICE_TIMEOUT_MS)
+      return true
+    } catch {
+      return false
+    }
+  }
+
+  /** The system may have ended the service, and its types follow the location permission. */
+  function renewService(): void {
+    if (serviceRequest && appState.isForeground()) void startService(serviceRequest.notification)
+  }
+
+  function updateLimitation(): void {
+    const limitation = getLimitation(context, serviceRequest?.hasFailed ?? false)
+    if (limitation !== store.getState().limitation) store.setState({ limitation })
+  }
+
+  function handleAction(action: BackgroundAction): void {
+    if (action === 'stop') void settings.updateSettings({ monitoring: false })
+    else void remarks.setSnoozed(true)
+  }
+
   return {
-    store: createStore<BackgroundState>(() => ({ limitation: null })),
-    async start() {},
-    async stop() {},
+    store,
+    renewService,
+    async start() {
+      const inputs = [appState, permissions.store, settings.store, location.store, walk.store]
+      subscriptions = [
+        background.subscribeToActions(handleAction),
+        appState.subscribe(renewService),
+        permissions.store.subscribe(renewService),
+        ...inputs.map((input) => input.subscribe(updateExecution)),
+      ]
+      updateExecution()
+    },
+    async stop() {
+      for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
+      store.setState({ limitation: null })
+      await updateService(false)
+    },
+  }
+}
+
+function hasActiveDetector({ settings, permissions }: BackgroundContext): boolean {
+  const currentSettings = settings.store.getState()
+  const { monitoring, floorOn, shakeOn, magnetOn } = currentSettings
+  if (monitoring && (floorOn || shakeOn || magnetOn) && permissions.hasPermission('motion'))
+    return true
+  return getExitBlocker(currentSettings, permissions.store.getState().locationWhenInUse) === null
+}
+
+function getLimitation(
+  context: BackgroundContext,
+  hasServiceFailed: boolean
+): BackgroundState['limitation'] {
+  const { services, permissions, location } = context
+  if (!hasActiveDetector(context)) return null
+  switch (services.background.mechanism) {
+    case 'none':
+      return 'unsupported'
+    case 'foregroundService':
+      return hasServiceFailed ? 'serviceFailed' : null
+    case 'locationUpdates':
+      // With location switched off, iOS also reports the permission as denied.
+      if (!location.store.getState().isEnabled) return 'locationDisabled'
+      return permissions.hasPermission('locationWhenInUse') ? null : 'locationPermission'
   }
 }

@@ -16,14 +16,24 @@ export interface AppStateService {
 /** A button of the Android monitoring notification. */
 export type BackgroundAction = 'stop' | 'snooze'
 
+/** The notification that Android shows for as long as the foreground service runs. */
+export interface ServiceNotification {
+  title: string
+  body: string
+  actions: { action: BackgroundAction; label: string }[]
+}
+
 export interface BackgroundExecution {
   /**
    * What keeps the sensors running while the screen is locked: a foreground service (Android),
    * running location updates (iOS), or nothing (a build without the local module).
    */
   mechanism: 'foregroundService' | 'locationUpdates' | 'none'
-  /** Idempotent. Rejects when the platform refuses, as Android does from the background. */
-  startService(): Promise<void>
+  /**
+   * Starts the service, or updates its notification. Rejects when the platform refuses, as Android
+   * does a start from the background.
+   */
+  startService(notification: ServiceNotification): Promise<void>
   stopService(): Promise<void>
   subscribeToActions(listener: (action: BackgroundAction) => void): Unsubscribe
 }
