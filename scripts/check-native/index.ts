@@ -1,0 +1,44 @@
+import { checkAndroidProject } from '@/scripts/check-native/android-project'
+import { resolveExpoModules } from '@/scripts/check-native/autolinking'
+import { checkBundle } from '@/scripts/check-native/bundle'
+import { PROJECT_DIRECTORY } from '@/scripts/check-native/expo-cli'
+import { checkIosProject } from '@/scripts/check-native/ios-project'
+import { prebuildProject } from '@/scripts/check-native/prebuild'
+import assert from 'node:assert/strict'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+
+checkNativeBuild().catch((error: unknown) => {
+  console.error(error)
+  process.exitCode = 1
+})
+
+async function checkNativeBuild(): Promise<void> {
+  await checkGeneratedProjects()
+  for (const platform of ['ios', 'android'] as const) {
+    const size = checkBundle(platform, path.join(PROJECT_DIRECTORY, 'dist', platform))
+    console.log(`ok  ${platform} bundle: nothing from dev/ or test/, ${size}`)
+  }
+}
+
+async function checkGeneratedProjects(): Promise<void> {
+  const projectDirectory = mkdtempSync(path.join(tmpdir(), 'clamour-prebuild-'))
+  try {
+    prebuildProject(projectDirectory)
+    checkLocalModuleLinked()
+    checkIosProject(projectDirectory)
+    console.log('ok  ios project: background modes, purposes, entitlements, privacy manifest')
+    await checkAndroidProject(projectDirectory)
+    console.log('ok  android project: permissions, service types, backup rules, no ML Kit or push')
+  } finally {
+    rmSync(projectDirectory, { recursive: true })
+  }
+}
+
+function checkLocalModuleLinked(): void {
+  for (const platform of ['apple', 'android'] as const) {
+    const packageNames = resolveExpoModules(platform).modules.map(({ packageName }) => packageName)
+    assert(packageNames.includes('clamour-device'), `clamour-device is not linked on ${platform}`)
+  }
+}
