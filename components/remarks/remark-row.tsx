@@ -60,7 +60,8 @@ export const RemarkRow = memo(function RemarkRow({
       testID="remark-row"
       className={mergeClassNames(
         'border-x border-border bg-card',
-        isFirst && 'rounded-t-2xl border-t',
+        // Rows overlap, because FlashList can position them with an error of one pixel.
+        isFirst ? 'rounded-t-2xl border-t' : '-mt-px pt-0.5',
         isLast && 'rounded-b-2xl border-b'
       )}>
       {isFirst ? null : <Separator className="mx-3" />}

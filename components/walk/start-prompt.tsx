@@ -3,8 +3,9 @@ import { Button } from '@/components/ui/button'
 import { START_FAILURE_TEXTS } from '@/components/walk/start-failures'
 import { useRuntime } from '@/hooks/use-runtime'
 import type { PermissionName } from '@/lib/device/permissions'
-import { requiresSystemSettings } from '@/lib/permissions'
+import { shouldOpenSettings } from '@/lib/permissions'
 import type { WalkStartFailure } from '@/lib/walk/types'
+import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -35,11 +36,14 @@ export function StartPrompt({ blocker }: { blocker: WalkStartFailure }): ReactEl
 
 function PermissionButton({ name, label }: { name: PermissionName; label: string }): ReactElement {
   const { permissions } = useRuntime()
-  const status = useStore(permissions.store, (statuses) => statuses[name])
+  const opensSettings = useStore(permissions.store, (statuses) =>
+    shouldOpenSettings(statuses, name)
+  )
+  const request = useMutation({ mutationFn: () => permissions.requestOrOpenSettings(name) })
   return (
     <Button
-      label={requiresSystemSettings(status) ? 'Open settings' : label}
-      onPress={() => void permissions.requestOrOpenSettings(name)}
+      label={opensSettings ? 'Open settings' : label}
+      onPress={() => request.mutate()}
       {...ACTION_PROPS}
     />
   )

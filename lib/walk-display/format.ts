@@ -71,13 +71,13 @@ export function formatWalkTitle(startedAt: number): string {
   return period ? `${weekday} ${period.name}` : `Early ${weekday}`
 }
 
-/** "7 Jan · 17:02 – 17:21", or the start alone when the walk has no end time. */
+/** "7 Jan · 17:02 – 17:21", or the start alone when the end is unknown or in the same minute. */
 export function formatWalkPeriod({
   startedAt,
   endedAt,
 }: Pick<WalkSession, 'startedAt' | 'endedAt'>): string {
-  const startText = `${format(startedAt, 'd MMM')} · ${formatClockTime(startedAt)}`
-  return endedAt === null ? startText : `${startText} – ${formatClockTime(endedAt)}`
+  const clockTimes = new Set([startedAt, endedAt ?? startedAt].map(formatClockTime))
+  return `${format(startedAt, 'd MMM')} · ${[...clockTimes].join(' – ')}`
 }
 
 function padTwoDigits(value: number): string {

@@ -10,7 +10,7 @@ const MIN_VERTEX_SPACING = 2
 const MIN_MARKER_SPACING = 12
 const MAX_SCALE_BAR_WIDTH = 80
 
-export type RouteFrame = Pick<WalkFrame, 'lat' | 'lon' | 'hazards'>
+type RouteFrame = Pick<WalkFrame, 'lat' | 'lon' | 'hazards'>
 
 export interface RouteLayout {
   /** Starts at the first frame and ends at the last. */
@@ -37,24 +37,38 @@ export function computeRouteLayout(frames: readonly RouteFrame[], size: Size): R
     y: originY - northM * pixelsPerMetre,
   }))
   return {
-    vertices: [...decimatePoints(points.slice(0, -1), MIN_VERTEX_SPACING), ...points.slice(-1)],
-    hazardMarkers: decimatePoints(
-      points.filter((_, index) => frames[index].hazards.length > 0),
-      MIN_MARKER_SPACING
+    vertices: decimateVertices(points),
+    hazardMarkers: removeOverlappingMarkers(
+      points.filter((_, index) => frames[index].hazards.length > 0)
     ),
     scaleBar: computeScaleBar(pixelsPerMetre),
   }
 }
 
-/** Drops each point that is closer than `minSpacing` to the previous point kept. */
-function decimatePoints(points: readonly Point[], minSpacing: number): Point[] {
-  let previous: Point | undefined
-  return points.filter((point) => {
-    if (previous && Math.hypot(point.x - previous.x, point.y - previous.y) < minSpacing)
-      return false
+/** Keeps both ends, and each point at least `MIN_VERTEX_SPACING` from the previous one kept. */
+function decimateVertices(points: readonly Point[]): Point[] {
+  let previous = points[0]
+  return points.filter((point, index) => {
+    const isEndpoint = index === 0 || index === points.length - 1
+    if (!isEndpoint && isWithinRadius(point, previous, MIN_VERTEX_SPACING)) return false
     previous = point
     return true
   })
+}
+
+/** Compares with every marker kept, so that repeated laps add none. */
+function removeOverlappingMarkers(points: readonly Point[]): Point[] {
+  const markers: Point[] = []
+  for (const point of points) {
+    const overlaps = markers.some((marker) => isWithinRadius(point, marker, MIN_MARKER_SPACING))
+    // Newest first, because the newest marker is the likeliest to overlap the next point.
+    if (!overlaps) markers.unshift(point)
+  }
+  return markers
+}
+
+function isWithinRadius(point: Point, center: Point, radius: number): boolean {
+  return Math.hypot(point.x - center.x, point.y - center.y) < radius
 }
 
 /** The longest bar of 1, 2 or 5 times a power of ten metres within `MAX_SCALE_BAR_WIDTH`. */
