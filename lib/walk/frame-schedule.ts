@@ -2,8 +2,8 @@ import type { WalkSummary } from '@/db/walk-sessions'
 
 /** Intervals that end during a slow capture still get their frames, up to this many. */
 const MAX_BACKLOG_COUNT = 3
-/** Distance is shown in whole metres, so an interval ends when the display reaches it. */
-const ROUNDING_TOLERANCE_M = 0.5
+/** Fixes are about 1.4 m apart, so the last one before the end of an interval can be the nearest. */
+const INTERVAL_END_TOLERANCE_M = 1
 
 /** Gives each distance interval one frame: at its end, or earlier when darkness begins. */
 export interface FrameSchedule {
@@ -22,7 +22,7 @@ export function createFrameSchedule(
   session: Pick<WalkSummary, 'intervalM' | 'distanceM' | 'frameCount'>
 ): FrameSchedule {
   const countIntervals = (distanceM: number): number =>
-    Math.floor((distanceM + ROUNDING_TOLERANCE_M) / session.intervalM)
+    Math.floor((distanceM + INTERVAL_END_TOLERANCE_M) / session.intervalM)
   let currentIndex = countIntervals(session.distanceM)
   /** The first interval that still needs a frame. */
   let pendingIndex = Math.max(currentIndex, session.frameCount)

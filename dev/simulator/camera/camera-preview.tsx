@@ -1,3 +1,44 @@
-export function CameraPreview(): null {
-  return null
+import { paintScene, type Scene } from '@/dev/simulator/camera/scene-painter'
+import { useSimulator } from '@/dev/simulator/use-simulator'
+import { FRAME_FORMAT } from '@/lib/device/camera'
+import type { CameraPreviewProps } from '@/lib/device/views'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { shallow } from 'zustand/shallow'
+
+const REPAINT_INTERVAL_MS = 66
+
+export function CameraPreview({ isActive }: CameraPreviewProps): ReactElement | null {
+  return isActive ? <SceneCanvas /> : null
+}
+
+function SceneCanvas(): ReactElement {
+  const { camera, device } = useSimulator()
+  const canvasRef = useRef<HTMLCanvasElement>(null)
+
+  useEffect(() => {
+    const context = canvasRef.current?.getContext('2d')
+    let paintedScene: Scene | undefined
+    function repaintCanvas(): void {
+      const scene = camera.sceneSource.getScene()
+      if (context && !shallow(scene, paintedScene)) paintScene(context, scene)
+      paintedScene = scene.media instanceof HTMLVideoElement ? undefined : scene
+    }
+    repaintCanvas()
+    const intervalId = setInterval(repaintCanvas, REPAINT_INTERVAL_MS)
+    device.walk.camera.store.setState({ isReady: true })
+    return () => {
+      clearInterval(intervalId)
+      device.walk.camera.store.setState({ isReady: false })
+    }
+  }, [camera, device])
+
+  return (
+    <canvas
+      ref={canvasRef}
+      aria-hidden
+      width={FRAME_FORMAT.width}
+      height={FRAME_FORMAT.height}
+      className="absolute inset-0 size-full object-cover"
+    />
+  )
 }
