@@ -12,7 +12,7 @@ export function convertLocation(
   return {
     lat: coords.latitude,
     lon: coords.longitude,
-    epochMs: Math.round(timestamp),
+    epochMs: timestamp,
     accuracyM: getPositiveValue(coords.accuracy) ?? Infinity,
     altitudeM: getPositiveValue(coords.altitudeAccuracy) === null ? null : coords.altitude,
     speedMps: getKnownValue(coords.speed),

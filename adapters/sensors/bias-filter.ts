@@ -1,3 +1,4 @@
+import { computeMagnitude, type Vector } from '@/lib/detectors/math'
 import type { VectorSample } from '@/lib/device/sensors'
 import { SECOND_MS } from '@/lib/utils/time'
 
@@ -6,8 +7,6 @@ const ESTIMATE_INTERVAL_MS = SECOND_MS
 const ESTIMATE_COUNT = 61
 /** A 10 s median lags such a ramp by 10 µT, which is half of the lowest magnet threshold. */
 const OFFSET_DECAY_UT_PER_MS = 2 / SECOND_MS
-
-type Vector = Omit<VectorSample, 'timestampMs'>
 
 interface BiasFilter {
   /** Takes simultaneous samples, whose difference is the platform's current bias estimate. */
@@ -48,7 +47,7 @@ export function createBiasFilter(): BiasFilter {
     removeBias(raw) {
       if (!bias) return null
       const { x, y, z } = subtractVectors(raw, bias)
-      const scale = Math.max(0, 1 + getOffsetUT(raw.timestampMs) / Math.hypot(x, y, z))
+      const scale = Math.max(0, 1 + getOffsetUT(raw.timestampMs) / computeDistance(raw, bias))
       return { timestampMs: raw.timestampMs, x: x * scale, y: y * scale, z: z * scale }
     },
   }
@@ -59,7 +58,7 @@ function subtractVectors(left: Vector, right: Vector): Vector {
 }
 
 function computeDistance(from: Vector, to: Vector): number {
-  return Math.hypot(from.x - to.x, from.y - to.y, from.z - to.z)
+  return computeMagnitude(subtractVectors(from, to))
 }
 
 function computeMedianVector(vectors: readonly Vector[]): Vector {

@@ -1,5 +1,6 @@
 import { createBiasFilter } from '@/adapters/sensors/bias-filter'
 import { shareSource } from '@/adapters/sensors/source-operators'
+import { computeMagnitude } from '@/lib/detectors/math'
 import type { SensorSource, VectorSample } from '@/lib/device/sensors'
 
 /** Two 10 Hz streams are at most 50 ms apart, plus jitter. */
@@ -49,7 +50,7 @@ export function createMagneticFieldSource(
 }
 
 /** iOS reports a zero vector while it has no calibration. */
-function isMeasurement({ x, y, z }: VectorSample): boolean {
-  const magnitudeUT = Math.hypot(x, y, z)
+function isMeasurement(sample: VectorSample): boolean {
+  const magnitudeUT = computeMagnitude(sample)
   return magnitudeUT > 0 && Number.isFinite(magnitudeUT)
 }
