@@ -48,8 +48,9 @@ export function createLifecycle(
     }
   }
 
+  /** A module that fails to release a device service must not leave the others running. */
   async function stopModules(): Promise<void> {
-    for (const module of [...modules].reverse()) await module.stop()
+    for (const module of [...modules].reverse()) await module.stop().catch(() => undefined)
   }
 
   /** Every step runs even if another fails. Images go first, which frees space on a full disk. */

@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <MessageScreen
       pose="listening"
-      title="There’s nothing here, dear."
+      title="Nothing here, dear."
       message="That link doesn’t lead anywhere in Clamour.">
       <Button
         label="Back to Clamour"

@@ -14,7 +14,7 @@ const CREDITS = [
   {
     title: 'SSD MobileNet v2 by Google',
     description: 'Object detection · Apache License 2.0',
-    url: 'https://github.com/tensorflow/models',
+    url: 'https://github.com/google-coral/edgetpu',
   },
   {
     title: 'Fraunces',
