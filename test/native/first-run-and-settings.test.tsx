@@ -8,6 +8,13 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
+// On Android the library requires its native module at import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'ios'
+    ? jest.requireActual('@react-native-community/datetimepicker')
+    : { DateTimePickerAndroid: { open() {} } }
+)
+
 const platform = Platform.OS as 'ios' | 'android'
 const isIos = platform === 'ios'
 
@@ -43,7 +50,7 @@ test('the notice on Home requests a skipped permission', async () => {
   const app = await launchFreshInstall({ platform })
   await app.runtime.onboarding.completeOnboarding()
   const { pressControl } = await openScreen(app)
-  expect(screen.queryAllByText(/only while Clamour is open/)).toHaveLength(isIos ? 1 : 0)
+  expect(screen.queryAllByLabelText(/only while Clamour is open/)).toHaveLength(isIos ? 1 : 0)
   await pressControl(/features are off/)
   await pressControl('Allow camera')
   expect(app.showPrompt.mock.calls).toEqual([['camera']])

@@ -20,6 +20,7 @@ async function launchInMidWalk() {
     body: '',
     isSilent: true,
   })
+  await clock.advanceTime(0)
   expect(device.walk.frameStore.files.size).toBeGreaterThan(0)
   return { ...app, world }
 }
@@ -83,7 +84,7 @@ test.each(['DELETE FROM questions', 'VACUUM'])(
     await clock.advanceUntilSettled(interruption, 60_000)
 
     device.database.setStatementInterceptor(null)
-    expectErased(await launchRuntime(device))
+    expectErased(await launchRuntime(device, { isFirstRun: true }))
   }
 )
 
