@@ -20,6 +20,9 @@ function createNativeProject(platform) {
     ],
     moduleNameMapper: {
       '\\.(css|tflite)$': '<rootDir>/test/support/jest/empty-module.ts',
+      // Metro takes this source file; the CommonJS build that Jest would take lacks worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...PROJECT_ALIAS,
     },
   }
