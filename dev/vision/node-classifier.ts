@@ -1,24 +1,22 @@
-import { loadWasmModel } from '@/dev/vision/wasm-model'
+import { loadWasmModel, type RunInference } from '@/dev/vision/wasm-model'
 import { MODEL_INPUT_SIZE, type RawPixels } from '@/lib/device/camera'
 import { classifyHazards } from '@/lib/walk/hazard-classifier'
 import { prepareModelInput } from '@/lib/walk/pixels'
 import type { HazardAnalysis } from '@/lib/walk/types'
-import { readFile } from 'node:fs/promises'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import sharp from 'sharp'
 
 const WASM_PATH = require.resolve('@tensorflow/tfjs-tflite/wasm/tflite_web_api_cc_simd.wasm')
 const MODEL_PATH = path.join(__dirname, '../../assets/models/ssd-mobilenet-v2.tflite')
 
-type ClassifyImage = (encodedImage: Uint8Array) => Promise<HazardAnalysis>
+let modelLoad: Promise<RunInference> | undefined
 
 /** The walk's hazard analysis with the real model, for any image format that sharp decodes. */
-export async function loadNodeClassifier(): Promise<ClassifyImage> {
-  const runInference = await loadWasmModel(await readFile(WASM_PATH), await readFile(MODEL_PATH))
-  return async (encodedImage) => {
-    const { rgbBytes, meanLuminance } = prepareModelInput(await decodeImage(encodedImage))
-    return classifyHazards(runInference(rgbBytes), meanLuminance)
-  }
+export async function classifyImage(encodedImage: Uint8Array): Promise<HazardAnalysis> {
+  const { rgbBytes, meanLuminance } = prepareModelInput(await decodeImage(encodedImage))
+  modelLoad ??= loadWasmModel(readFileSync(WASM_PATH), readFileSync(MODEL_PATH))
+  return classifyHazards((await modelLoad)(rgbBytes), meanLuminance)
 }
 
 async function decodeImage(encodedImage: Uint8Array): Promise<RawPixels> {
