@@ -3,9 +3,11 @@ import { applyDisplacement, computeDisplacement, computeDistanceM } from '@/lib/
 import { reportsMovement } from '@/lib/location/kinematics'
 import { createDistanceGate, MAX_RUNNING_SPEED_MPS, type TrackStep } from '@/lib/walk/distance-gate'
 
-/** The noise radius is this multiple of the stated accuracy, and at least the minimum. */
-const NOISE_RADIUS_FACTOR = 1.5
-const MIN_NOISE_RADIUS_M = 12
+/** A segment ends at this multiple of the stated accuracy, and no sooner than the minimum. */
+const SEGMENT_LENGTH_FACTOR = 1.5
+const MIN_SEGMENT_LENGTH_M = 12
+/** Without a reported speed, walking begins beyond this multiple of the stated accuracy. */
+const DEPARTURE_RADIUS_FACTOR = 2.5
 /** Position change slower than this is receiver drift. */
 const DRIFT_SPEED_MPS = 0.2
 /** How long the position or the reported speed must indicate walking before it counts. */
@@ -49,7 +51,7 @@ export function createDistanceFilter(): DistanceFilter {
     const isReported = reportsMovement(from) && reportsMovement(to)
     if (!isAdvancing && !isReported) segment.origin = moveTowards(segment.origin, to, driftM)
     segment.boundM = Math.min(segment.boundM, distanceM)
-    // A position shift also leaves the noise radius, but then stays where it is.
+    // A position shift also leaves the radius, but then stays where it is.
     const isDeparting = isAdvancing && previousDistanceM > getDepartureRadiusM(from)
     contradictionS = isReported || isDeparting ? contradictionS + elapsedS : 0
     if (contradictionS < START_DURATION_S || distanceM < to.accuracyM) return
@@ -69,7 +71,7 @@ export function createDistanceFilter(): DistanceFilter {
       isWalking = false
       contradictionS = 0
     }
-    if (!isWalking || distanceM >= getNoiseRadiusM(to)) segment = createSegment(to)
+    if (!isWalking || distanceM >= getSegmentLengthM(to)) segment = createSegment(to)
   }
 
   return {
@@ -94,13 +96,14 @@ function createSegment(origin: Coordinates): Segment {
   return { origin, lengthM: 0, boundM: 0, countedM: 0 }
 }
 
-function getNoiseRadiusM({ accuracyM }: LocationFix): number {
-  return Math.max(MIN_NOISE_RADIUS_M, NOISE_RADIUS_FACTOR * accuracyM)
+function getSegmentLengthM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_SEGMENT_LENGTH_M, SEGMENT_LENGTH_FACTOR * accuracyM)
 }
 
-/** A reported speed of 0 suggests standing, so the position needs twice the evidence. */
-function getDepartureRadiusM(fix: LocationFix): number {
-  return (fix.speedMps === 0 ? 2 : 1) * getNoiseRadiusM(fix)
+/** A reported speed of 0 suggests standing, so it doubles the minimum. */
+function getDepartureRadiusM({ accuracyM, speedMps }: LocationFix): number {
+  const minRadiusM = (speedMps === 0 ? 2 : 1) * MIN_SEGMENT_LENGTH_M
+  return Math.max(minRadiusM, DEPARTURE_RADIUS_FACTOR * accuracyM)
 }
 
 /** Android reports a missing speed as 0, so only a positive value is a measurement. */
