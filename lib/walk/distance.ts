@@ -62,7 +62,9 @@ export function createDistanceFilter(): DistanceFilter {
   function trackWalking({ to, elapsedS }: TrackStep): void {
     const distanceM = computeDistanceM(segment.origin, to)
     const isAdvancing = distanceM - segment.lengthM > DRIFT_SPEED_MPS * elapsedS
-    contradictionS = isAdvancing || reportsMovement(to) ? 0 : contradictionS + elapsedS
+    // Movement counts down instead of resetting, so that a noisy fix cannot postpone a stop for long.
+    const isMoving = isAdvancing || reportsMovement(to)
+    contradictionS = Math.max(0, contradictionS + (isMoving ? -2 : 1) * elapsedS)
     segment.lengthM = Math.max(segment.lengthM, distanceM)
     const countedM = Math.min(segment.lengthM, segment.boundM)
     backlogM += countedM - segment.countedM
