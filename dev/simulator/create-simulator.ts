@@ -10,6 +10,7 @@ import { createSimulatedWatch, type SimulatedWatch } from '@/dev/simulator/watch
 import { createWorld, type World } from '@/dev/world'
 import { createGpsReceiver, type GpsReceiver } from '@/dev/world/gps-receiver'
 import type { WorldState } from '@/dev/world/state'
+import type { SystemService } from '@/lib/device/system'
 import { createRuntime, type Runtime } from '@/lib/runtime'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
@@ -29,15 +30,13 @@ export interface Simulator extends SimulatedHardware {
   lockStore: StoreApi<{ hasDatabaseLock: boolean }>
 }
 
-/** The query string `?platform=android` simulates an Android phone until the next reload. */
 export function createSimulator(): Simulator {
   const clock = createBrowserClock()
   const device = createFakeDevice({
     clock,
     openDatabase: () => openBrowserDatabase(clock),
     playAudio: playBrowserAudio,
-    platform:
-      new URLSearchParams(location.search).get('platform') === 'android' ? 'android' : 'ios',
+    platform: selectPlatform(),
   })
   persistStore('sensors', device.sensors.store)
   persistStore('system', device.system.store, ({ isOnline }) => ({ isOnline }))
@@ -63,4 +62,11 @@ export function createSimulator(): Simulator {
   })
 
   return { ...hardware, runtime, gpsReceiver, camera, watch, lockStore }
+}
+
+/** `?os=android` or `?os=ios` selects the phone, and the choice survives a reload. */
+function selectPlatform(): SystemService['platform'] {
+  const storedName = persistValue('platform', (): string | null => name)
+  const name = new URLSearchParams(location.search).get('os') ?? storedName
+  return name === 'android' ? 'android' : 'ios'
 }

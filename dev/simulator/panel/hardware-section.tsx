@@ -4,6 +4,11 @@ import Cpu from 'lucide-react-native/icons/cpu'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 
+const PLATFORMS = [
+  { value: 'ios', label: 'iPhone' },
+  { value: 'android', label: 'Android' },
+] as const
+
 const SENSORS = [
   { name: 'pressure', label: 'Barometer' },
   { name: 'acceleration', label: 'Accelerometer' },
@@ -31,6 +36,12 @@ export function HardwareSection(): ReactElement {
   const isBatteryLow = useStore(system.store, (state) => state.isBatteryLow)
   return (
     <PanelSection title="Hardware" icon={Cpu}>
+      <SelectRow
+        label="Kind of phone"
+        options={PLATFORMS}
+        value={system.services.system.platform}
+        onChange={(platform) => location.assign(`/?os=${platform}`)}
+      />
       {SENSORS.map(({ name, label }) => (
         <SelectRow
           key={name}
