@@ -24,7 +24,8 @@ async function decodeImage(encodedImage: Uint8Array): Promise<RawPixels> {
     .flatten({ background: 'white' })
     .resize(MODEL_INPUT_SIZE, MODEL_INPUT_SIZE, { fit: 'fill' })
     .toColourspace('srgb')
+    .ensureAlpha()
     .raw()
     .toBuffer()
-  return { bytes, channelOrder: 'RGB' }
+  return { bytes, channelOrder: 'RGBA' }
 }

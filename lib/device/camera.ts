@@ -4,12 +4,12 @@ import type { Unsubscribe } from '@/lib/utils/emitter'
 export const MODEL_INPUT_SIZE = 300
 
 /** Stored frames are JPEG files in the preview's 3:4 ratio. `quality` is in [0, 1]. */
-export const FRAME_FORMAT = { width: 720, height: 960, quality: 0.6 } as const
+export const FRAME_FORMAT = { width: 600, height: 800, quality: 0.6 } as const
 
 export interface RawPixels {
   /** `MODEL_INPUT_SIZE` rows of `MODEL_INPUT_SIZE` pixels, without padding. */
   bytes: Uint8Array
-  /** One letter per byte of a pixel, such as `BGRA`. */
+  /** The four bytes of a pixel in memory order, such as `BGRA`. */
   channelOrder: string
 }
 
