@@ -4,6 +4,7 @@ import { checkBundle } from '@/scripts/check-native/bundle'
 import { PROJECT_DIRECTORY } from '@/scripts/check-native/expo-cli'
 import { checkIosProject } from '@/scripts/check-native/ios-project'
 import { prebuildProject } from '@/scripts/check-native/prebuild'
+import { checkWatchTarget } from '@/scripts/check-native/watch-target'
 import assert from 'node:assert/strict'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -29,6 +30,8 @@ async function checkGeneratedProjects(): Promise<void> {
     checkLocalModuleLinked()
     checkIosProject(projectDirectory)
     console.log('ok  ios project: background modes, purposes, entitlements, privacy manifest')
+    checkWatchTarget(projectDirectory)
+    console.log('ok  watch target')
     await checkAndroidProject(projectDirectory)
     console.log('ok  android project: permissions, service types, backup rules, no ML Kit or push')
   } finally {

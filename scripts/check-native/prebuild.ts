@@ -9,6 +9,7 @@ const PREBUILD_INPUTS = [
   'modules',
   'package.json',
   'plugins',
+  'targets/watch',
 ]
 
 /** Prebuilds a copy, because prebuild replaces ios/ and android/ and can edit package.json. */
