@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/lib/utils/time'
 
 const FLOOR_HEIGHT_M = 3
 const SETTLING_DURATION_MS = 10_000
-const WALKING_SPEED_MPS = 1.4
+export const WALKING_SPEED_MPS = 1.4
 export const WEATHER_FRONT_DURATION_MS = 30 * MINUTE_MS
 
 /** Two flights and two landings per floor. A negative `floorCount` descends. */

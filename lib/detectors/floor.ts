@@ -17,10 +17,9 @@ import type { PressureSample } from '@/lib/device/sensors'
 const SMOOTHING_TIME_CONSTANT_MS = 1000
 const LEVEL_TIME_CONSTANT_MS = 5000
 const MAX_SAMPLE_INTERVAL_MS = 10_000
-/** 7 hPa an hour, which weather does not sustain. */
-const MAX_GAP_DRIFT_M_PER_MS = 1 / 60_000
-/** Under half of what the slowest climb covers in the longest dwell time. */
-const MAX_SETTLED_TREND_M = 0.4
+/** Beyond one squall, weather does not sustain 1 m a minute, which is 7 hPa an hour. */
+const MAX_SUSTAINED_DRIFT_M_PER_MS = 1 / 60_000
+const MAX_SQUALL_M = 2
 /** Just over one step of a barometer with a resolution of 0.1 hPa. */
 const MIN_TRIP_M = 0.9
 const MIN_FLOOR_HEIGHT_M = 2
@@ -47,19 +46,21 @@ export function createFloorDetector(
   const level: Level = { altitudeM: 0, baselineM: 0, heightM: 0, provisionalM: 0 }
   let thresholdM = initialThresholdM
   let isStepping = false
-  let previousMs = -Infinity
+  let latestMs = -Infinity
   let smoothedM = 0
+  /** The mean difference between consecutive samples outside trips. */
+  let noiseM = 0
   /** The established height minus the last announced one. */
   let unannouncedM = 0
   let tripStartMs: number | null = null
-  let ascentTest = createOnsetTest(1, previousMs, level)
-  let descentTest = createOnsetTest(-1, previousMs, level)
+  let ascentTest = createOnsetTest(1, latestMs, level)
+  let descentTest = createOnsetTest(-1, latestMs, level)
 
   function resetTrip(): void {
     tripStartMs = null
     smoothedM = level.altitudeM
-    ascentTest = createOnsetTest(1, previousMs, level)
-    descentTest = createOnsetTest(-1, previousMs, level)
+    ascentTest = createOnsetTest(1, latestMs, level)
+    descentTest = createOnsetTest(-1, latestMs, level)
   }
 
   function resetLevel(altitudeM: number, baselineM: number): void {
@@ -75,27 +76,26 @@ export function createFloorDetector(
 
   function resumeAfterGap(altitudeM: number, gapMs: number): void {
     if (tripStartMs !== null) applyHeightChange(level, smoothedM)
-    const maxDriftM = MIN_TRIP_M + MAX_GAP_DRIFT_M_PER_MS * gapMs
+    const sustainedDriftM = MAX_SQUALL_M + MAX_SUSTAINED_DRIFT_M_PER_MS * gapMs
+    const maxDriftM = MIN_TRIP_M + Math.min(MAX_DRIFT_M_PER_MS * gapMs, sustainedDriftM)
     if (Math.abs(altitudeM - level.altitudeM) > maxDriftM) applyHeightChange(level, altitudeM)
     else applyDrift(level, altitudeM, gapMs)
     resetTrip()
   }
 
   function detectOnset(test: OnsetTest, changeM: number, intervalMs: number): void {
-    if (!updateOnsetTest(test, changeM, intervalMs))
-      return updateOnsetStart(test, previousMs, level)
+    if (!updateOnsetTest(test, changeM, intervalMs)) return updateOnsetStart(test, latestMs, level)
     // Takes back the part of the trip that was treated as slow change.
     Object.assign(level, test.startLevel)
     tripStartMs = test.startMs
   }
 
   function detectArrival(startMs: number): FloorEvent | null {
-    const plateau = findPlateau(window, startMs)
+    const plateau = findPlateau(window, startMs, noiseM)
     if (!plateau) return null
     const distanceM = Math.abs(plateau.altitudeM - level.altitudeM)
-    const isSettled = Math.abs(plateau.trendM) <= MAX_SETTLED_TREND_M
-    const isDrift = distanceM < MAX_DRIFT_M_PER_MS * (previousMs - startMs - MAX_DWELL_MS)
-    if (!isSettled && !isDrift) return null
+    const isDrift = distanceM < MAX_DRIFT_M_PER_MS * (latestMs - startMs - MAX_DWELL_MS)
+    if (!plateau.isSettled && !isDrift) return null
     let event: FloorEvent | null = null
     if (isDrift || distanceM < MIN_TRIP_M) applySlowChange(plateau.altitudeM, 0)
     else event = completeTrip(plateau.altitudeM)
@@ -123,8 +123,9 @@ export function createFloorDetector(
   return {
     addSample({ timestampMs, pressureHpa }) {
       const altitudeM = convertToAltitudeM(pressureHpa)
-      const intervalMs = timestampMs - previousMs
-      previousMs = timestampMs
+      const intervalMs = timestampMs - latestMs
+      latestMs = timestampMs
+      const stepM = Math.abs(altitudeM - window.values[window.values.length - 1])
       appendSample(window, timestampMs, altitudeM)
       if (intervalMs > MAX_SAMPLE_INTERVAL_MS) {
         if (Number.isFinite(intervalMs)) resumeAfterGap(altitudeM, intervalMs)
@@ -140,6 +141,7 @@ export function createFloorDetector(
       applySlowChange(level.altitudeM + levelGain * (altitudeM - level.altitudeM), intervalMs)
       detectOnset(ascentTest, changeM, intervalMs)
       detectOnset(descentTest, changeM, intervalMs)
+      if (tripStartMs === null) noiseM += levelGain * (stepM - noiseM)
       return null
     },
     setThreshold: (threshold) => void (thresholdM = threshold),

@@ -23,3 +23,9 @@ export function interpolateVector(vector: Vector, target: Vector, gain: number):
   vector.y += gain * (target.y - vector.y)
   vector.z += gain * (target.z - vector.z)
 }
+
+/** Whether the angle between `first` and `second` is wider than the one with `cosine`. */
+export function exceedsAngle(first: Vector, second: Vector, cosine: number): boolean {
+  const dotProduct = first.x * second.x + first.y * second.y + first.z * second.z
+  return dotProduct < cosine * computeMagnitude(first) * computeMagnitude(second)
+}

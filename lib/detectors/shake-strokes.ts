@@ -1,25 +1,27 @@
-import { computeFilterGain, interpolateVector, type Vector } from '@/lib/detectors/math'
+import { computeFilterGain, type Vector } from '@/lib/detectors/math'
 
 /** Passes a hand's 2–8 Hz and attenuates the ringing of a heel strike. */
 const SMOOTHING_TIME_CONSTANT_MS = 25
-/** Between footfalls a body accelerates downwards at 1 g at most; a hand can pull harder. */
-const MIN_STROKE_G = 1.2
-/** A limb that swings with the stride reverses less often than this. */
-const MAX_STROKE_INTERVAL_MS = 280
+const MIN_STROKE_G = 0.9
+/** 214 cycles a minute, above a runner's cadence. */
+const MAX_CYCLE_MS = 280
+/** The ringing of one impact dies away within four strokes. */
+const MIN_STROKE_COUNT = 7
 
-/** Counts the consecutive forceful reversals of direction that make up a deliberate shake. */
-export interface StrokeCounter {
-  /** Returns the number of strokes in the current sequence. */
-  addSample(acceleration: Vector, gravity: Vector, intervalMs: number): number
+/** Recognises forceful reversals of direction that follow each other faster than any gait. */
+export interface StrokeTracker {
+  /** Returns whether the phone is oscillating. */
+  addSample(acceleration: Vector, gravity: Vector, intervalMs: number): boolean
 }
 
-export function createStrokeCounter(): StrokeCounter {
+export function createStrokeTracker(): StrokeTracker {
   const linear: Vector = { x: 0, y: 0, z: 0 }
   /** The strongest linear acceleration of the current stroke. */
   const peak: Vector = { x: 0, y: 0, z: 0 }
   let peakG = 0
-  let strokeAgeMs = 0
   let strokeCount = 0
+  let strokeAgeMs = 0
+  let previousStrokeMs = 0
 
   return {
     addSample(acceleration, gravity, intervalMs) {
@@ -29,20 +31,21 @@ export function createStrokeCounter(): StrokeCounter {
       const z = (linear.z += gain * (acceleration.z - gravity.z - linear.z))
       const linearG = Math.sqrt(x * x + y * y + z * z)
       strokeAgeMs += intervalMs
-      if (strokeAgeMs > MAX_STROKE_INTERVAL_MS) strokeCount = 0
-      if (linearG <= MIN_STROKE_G) return strokeCount
+      if (strokeAgeMs > MAX_CYCLE_MS) strokeCount = 0
+      if (linearG <= MIN_STROKE_G) return strokeCount >= MIN_STROKE_COUNT
 
-      const isNewStroke =
-        strokeCount === 0 || x * peak.x + y * peak.y + z * peak.z < -MIN_STROKE_G * peakG
-      if (isNewStroke) {
-        strokeCount++
-        strokeAgeMs = 0
+      const isReversal = x * peak.x + y * peak.y + z * peak.z < -MIN_STROKE_G * peakG
+      if (isReversal || strokeCount === 0) {
+        const strokeMs = strokeCount === 0 ? 0 : strokeAgeMs
+        strokeCount = previousStrokeMs + strokeMs > MAX_CYCLE_MS ? 2 : strokeCount + 1
+        previousStrokeMs = strokeMs
+        strokeAgeMs = peakG = 0
       }
-      if (isNewStroke || linearG > peakG) {
-        interpolateVector(peak, linear, 1)
+      if (linearG > peakG) {
+        Object.assign(peak, linear)
         peakG = linearG
       }
-      return strokeCount
+      return strokeCount >= MIN_STROKE_COUNT
     },
   }
 }

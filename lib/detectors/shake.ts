@@ -2,134 +2,123 @@ import type { ShakeEvent } from '@/lib/detectors/events'
 import {
   computeFilterGain,
   computeMagnitude,
+  exceedsAngle,
   interpolateVector,
   type Vector,
 } from '@/lib/detectors/math'
-import { createGaitTracker, STRIDE_MS } from '@/lib/detectors/shake-gait'
-import { createStrokeCounter } from '@/lib/detectors/shake-strokes'
+import { classifyBurst, createBurst, type Burst } from '@/lib/detectors/shake-burst'
+import { createGaitTracker, isJolt } from '@/lib/detectors/shake-gait'
+import { createStrokeTracker } from '@/lib/detectors/shake-strokes'
 import type { CooldownDetector } from '@/lib/detectors/types'
 import type { VectorSample } from '@/lib/device/sensors'
 
 export const SHAKE_COOLDOWN_MS = 30_000
 const MAX_SAMPLE_INTERVAL_MS = 2000
 const GRAVITY_TIME_CONSTANT_MS = 1000
-/** The footfalls of one gait differ by less than this factor. */
-const JOLT_RATIO = 1.8
-/** Impacts that keep recurring for this long are the start of a gait. */
-const GAIT_ONSET_MS = 3500
-const MIN_STROKE_COUNT = 5
-const MIN_STROKE_COUNT_IN_HARD_GAIT = 16
+/** Samples over the threshold that are closer together than this belong to one impact. */
+const IMPACT_SEPARATION_MS = 300
 /** From the last impact of a fall until rest is recognised. */
 const MAX_FALL_SETTLING_MS = 2500
-/** The cosine of 50°. */
-const MAX_FALL_TILT_COSINE = 0.64
-
-/** A run of samples over the threshold that is not classified yet, or waits for the cooldown. */
-interface Candidate {
-  startMs: number
-  peakG: number
-  /** The last sample within `JOLT_RATIO` of `peakG`. */
-  lastImpactMs: number
-  isConfirmed: boolean
-}
+/** 60°, twice as far as a thigh swings from the vertical. */
+const OFF_AXIS_COSINE = 0.5
+/** Closer to free fall, the direction of the acceleration is mostly noise. */
+const MIN_OFF_AXIS_G = 0.5
 
 /** Fires when the magnitude exceeds the threshold, unless the peak is a footfall. */
 export function createShakeDetector(
   initialThresholdG: number
 ): CooldownDetector<VectorSample, ShakeEvent> {
-  const gravity: Vector = { x: 0, y: 0, z: 0 }
-  /** The last peak over the threshold, footfalls included. */
+  let gravity: Vector = { x: 0, y: 0, z: 0 }
+  /** The last peak over the threshold, footfalls included, and the direction of gravity before it. */
   const impact = { timestampMs: -Infinity, peakG: 0, gravity: { ...gravity } }
   let gait = createGaitTracker()
-  let strokes = createStrokeCounter()
-  let candidate: Candidate | null = null
+  let strokes = createStrokeTracker()
+  let burst: Burst | null = null
   let thresholdG = initialThresholdG
-  let previousMs = -Infinity
-  // Classification takes a varying time, so the cooldown separates both onsets and events.
+  let latestMs = -Infinity
+  let lastRestMs = -Infinity
+  // A verdict takes a varying time, so the cooldown separates both the onsets and the events.
   let nextOnsetMs = -Infinity
   let nextEventMs = -Infinity
 
   function resetMotion(sample: VectorSample): void {
-    interpolateVector(gravity, sample, 1)
     const scale = Math.max(1, computeMagnitude(sample))
-    gravity.x /= scale
-    gravity.y /= scale
-    gravity.z /= scale
+    gravity = { x: sample.x / scale, y: sample.y / scale, z: sample.z / scale }
     gait = createGaitTracker()
-    strokes = createStrokeCounter()
-    candidate = null
+    strokes = createStrokeTracker()
+    discardImpacts()
+  }
+
+  function discardImpacts(): void {
+    burst = null
     impact.timestampMs = -Infinity
   }
 
-  function recordImpact(magnitudeG: number, strokeCount: number): void {
-    const isSameImpact = previousMs - impact.timestampMs < STRIDE_MS / 4
-    impact.peakG = isSameImpact ? Math.max(impact.peakG, magnitudeG) : magnitudeG
-    impact.timestampMs = previousMs
-    if (!isSameImpact) Object.assign(impact.gravity, gravity)
-    const footfallG = gait.getFootfallG()
-    const isJolt = magnitudeG > JOLT_RATIO * footfallG
-    const isHardGait = !isJolt && footfallG > 2
-    const isShake = strokeCount >= (isHardGait ? MIN_STROKE_COUNT_IN_HARD_GAIT : MIN_STROKE_COUNT)
-    if (isJolt || isShake) openCandidate(isShake)
-  }
-
-  function openCandidate(isConfirmed: boolean): void {
-    const { timestampMs, peakG } = impact
-    candidate ??= { startMs: timestampMs, lastImpactMs: timestampMs, peakG, isConfirmed }
-    candidate.isConfirmed ||= isConfirmed
-  }
-
-  function detectFall(sample: VectorSample): void {
-    const { x, y, z } = impact.gravity
-    const dotProduct = x * sample.x + y * sample.y + z * sample.z
-    const limit = MAX_FALL_TILT_COSINE * computeMagnitude(impact.gravity) * computeMagnitude(sample)
-    if (dotProduct < limit) openCandidate(true)
-  }
-
-  function classifyCandidate(
-    current: Candidate,
-    magnitudeG: number,
-    isAtRest: boolean
-  ): ShakeEvent | null {
-    current.peakG = Math.max(current.peakG, magnitudeG)
-    if (magnitudeG * JOLT_RATIO >= current.peakG) current.lastImpactMs = previousMs
-    current.isConfirmed ||= isAtRest || previousMs - current.lastImpactMs > STRIDE_MS
-    if (!current.isConfirmed) {
-      const isFootfall = current.peakG <= JOLT_RATIO * gait.getFootfallG()
-      if (isFootfall && current.lastImpactMs - current.startMs >= GAIT_ONSET_MS) candidate = null
-      return null
+  function recordImpact(magnitudeG: number, isOscillating: boolean): void {
+    if (latestMs - impact.timestampMs > IMPACT_SEPARATION_MS) {
+      impact.peakG = 0
+      Object.assign(impact.gravity, gravity)
     }
-    if (previousMs < nextEventMs) return null
-    nextEventMs = previousMs + SHAKE_COOLDOWN_MS
-    startCooldown(current.startMs, SHAKE_COOLDOWN_MS)
-    return { kind: 'shake', peakG: current.peakG }
+    impact.timestampMs = latestMs
+    impact.peakG = Math.max(impact.peakG, magnitudeG)
+    if (isOscillating || isJolt(magnitudeG, gait.getFootfallG())) openBurst()
+  }
+
+  function openBurst(): void {
+    burst ??= createBurst(impact.timestampMs, impact.peakG, lastRestMs)
+  }
+
+  /** A fall can be no harder than a footfall, but it leaves the phone lying at another angle. */
+  function isAfterFall(restingSample: VectorSample): boolean {
+    return (
+      latestMs - impact.timestampMs <= MAX_FALL_SETTLING_MS &&
+      exceedsAngle(restingSample, impact.gravity, OFF_AXIS_COSINE)
+    )
+  }
+
+  function resolveBurst({ verdict, startMs, peakG }: Burst): ShakeEvent | null {
+    if (verdict === 'gait') burst = null
+    if (verdict !== 'shake' || latestMs < nextEventMs) return null
+    nextEventMs = latestMs + SHAKE_COOLDOWN_MS
+    startCooldown(startMs, SHAKE_COOLDOWN_MS)
+    return { kind: 'shake', peakG }
   }
 
   function startCooldown(timestampMs: number, remainingMs: number): void {
     if (remainingMs <= 0) return
     nextOnsetMs = Math.max(nextOnsetMs, timestampMs + remainingMs)
-    candidate = null
-    impact.timestampMs = -Infinity
+    discardImpacts()
   }
 
   return {
     startCooldown,
     setThreshold: (threshold) => void (thresholdG = threshold),
     addSample(sample) {
-      const { timestampMs } = sample
-      const isAfterGap = timestampMs - previousMs > MAX_SAMPLE_INTERVAL_MS
-      const intervalMs = isAfterGap ? 0 : timestampMs - previousMs
-      previousMs = timestampMs
+      const isAfterGap = sample.timestampMs - latestMs > MAX_SAMPLE_INTERVAL_MS
+      const intervalMs = isAfterGap ? 0 : sample.timestampMs - latestMs
+      latestMs = sample.timestampMs
       if (isAfterGap) resetMotion(sample)
 
       const magnitudeG = computeMagnitude(sample)
       interpolateVector(gravity, sample, computeFilterGain(intervalMs, GRAVITY_TIME_CONSTANT_MS))
-      const strokeCount = strokes.addSample(sample, gravity, intervalMs)
+      const isOscillating = strokes.addSample(sample, gravity, intervalMs)
       const isAtRest = gait.addSample(magnitudeG, intervalMs)
-      if (timestampMs < nextOnsetMs) return null
-      if (magnitudeG > thresholdG) recordImpact(magnitudeG, strokeCount)
-      if (isAtRest && timestampMs - impact.timestampMs <= MAX_FALL_SETTLING_MS) detectFall(sample)
-      return candidate && classifyCandidate(candidate, magnitudeG, isAtRest)
+      if (isAtRest) lastRestMs = latestMs
+      if (latestMs < nextOnsetMs) return null
+      if (magnitudeG > thresholdG) recordImpact(magnitudeG, isOscillating)
+      if (isAtRest && isAfterFall(sample)) openBurst()
+      if (!burst) return null
+
+      burst.peakG = Math.max(burst.peakG, magnitudeG)
+      if (!isJolt(burst.peakG, magnitudeG)) burst.lastImpactMs = latestMs
+      if (magnitudeG > MIN_OFF_AXIS_G && exceedsAngle(sample, gravity, OFF_AXIS_COSINE)) {
+        burst.offAxisDurationMs += intervalMs
+      }
+      if (isAtRest || isOscillating) burst.verdict = 'shake'
+      if (burst.verdict === 'undecided') {
+        burst.verdict = classifyBurst(burst, latestMs, gait.getFootfallG())
+      }
+      return resolveBurst(burst)
     },
   }
 }
