@@ -1,4 +1,5 @@
 import { DiscardGuard } from '@/components/places/discard-guard'
+import { FormScrollView } from '@/components/places/form-scroll-view'
 import { PlaceFields } from '@/components/places/place-fields'
 import { Button } from '@/components/ui/button'
 import { Screen, ScreenHeader } from '@/components/ui/screen'
@@ -10,7 +11,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot'
 import { router } from 'expo-router'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 
 const SAVE_FAILURE_MESSAGE = `${WRITE_FAILURE_NOTICE.title}. ${WRITE_FAILURE_NOTICE.message}`
 
@@ -58,10 +59,10 @@ export function PlaceForm({
         <ScreenHeader title={title} onBack={returnToPlaces}>
           {headerAction}
         </ScreenHeader>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-2">
+        <FormScrollView>
           {renderPosition(radiusM)}
           <PlaceFields form={form} />
-        </ScrollView>
+        </FormScrollView>
         <View className="gap-2 px-4 pb-4 pt-2">
           {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
           <Button

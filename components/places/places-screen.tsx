@@ -7,6 +7,7 @@ import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 
 export function PlacesScreen(): ReactElement {
@@ -17,11 +18,13 @@ export function PlacesScreen(): ReactElement {
       {places.length > 0 ? (
         <PlaceList places={places} />
       ) : (
-        <EmptyState
-          icon={MapPin}
-          title="No places yet — add where you are"
-          message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
-        />
+        <View className="w-full max-w-[330px] flex-1 self-center">
+          <EmptyState
+            icon={MapPin}
+            title="No places yet — add where you are"
+            message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
+          />
+        </View>
       )}
       <Button
         icon={Plus}

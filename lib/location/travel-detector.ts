@@ -16,7 +16,7 @@ export function createTravelDetector(): TravelDetector {
   let earlierFix: LocationFix | null = null
 
   function isFastFix(fix: LocationFix): boolean {
-    // Android reports a missing speed as 0, so only a positive value is a measurement.
+    // A receiver may report a missing speed as 0, so only a positive value is a measurement.
     if (fix.speedMps && fix.accuracyM <= MAX_SPEED_ACCURACY_M) {
       return fix.speedMps > TRAVEL_SPEED_MPS && !contradictsSpeed(previousFix, fix, fix.speedMps)
     }

@@ -12,6 +12,9 @@ import { MINUTE_MS } from '@/lib/utils/time'
 const MAX_FIX_AGE_MS = 10 * MINUTE_MS
 /** How long the faster location rate outlasts the last sign of movement. */
 const MOVEMENT_TIMEOUT_MS = MINUTE_MS
+const STEP_POLL_INTERVAL_MS = 10_000
+/** Fewer steps in one poll interval are not worth the power of a satellite fix. */
+const MIN_WALKING_STEP_COUNT = 8
 
 /** Runs the exit detector on every fix, and raises the location rate on movement near a place. */
 export function watchPlaceExits(
@@ -24,6 +27,7 @@ export function watchPlaceExits(
   let isNearPlace = false
   let releaseFastRate: Unsubscribe | undefined
   let cancelMovementTimer: CancelTimer | undefined
+  let cancelStepPoll: CancelTimer | undefined
 
   function handleFix(fix: LocationFix): void {
     if (clock.getEpochMs() - fix.epochMs > MAX_FIX_AGE_MS) return
@@ -41,7 +45,12 @@ export function watchPlaceExits(
     else if (hasMoved || reportsMovement(fix) || needsConfirmation) raiseRate()
   }
 
-  function handleSteps(): void {
+  /** Polled, because the monitor's store is not updated in the background. */
+  function pollSteps(previousStepCount: number | null): void {
+    const stepCount = monitor.getSnapshot().stepsToday
+    cancelStepPoll = clock.setTimeout(() => pollSteps(stepCount), STEP_POLL_INTERVAL_MS)
+    if (stepCount === null || previousStepCount === null) return
+    if (stepCount - previousStepCount < MIN_WALKING_STEP_COUNT) return
     const { places } = repository.store.getState()
     if (isNearPlace || places.some((place) => place.insideState === 'inside')) raiseRate()
   }
@@ -60,13 +69,11 @@ export function watchPlaceExits(
   }
 
   const unsubscribeFromFixes = location.subscribeToFixes('balanced', handleFix)
-  const unsubscribeFromSteps = monitor.store.subscribe((state, previousState) => {
-    if ((state.stepsToday.value ?? 0) > (previousState.stepsToday.value ?? Infinity)) handleSteps()
-  })
+  pollSteps(null)
 
   return () => {
     unsubscribeFromFixes()
-    unsubscribeFromSteps()
+    cancelStepPoll?.()
     lowerRate()
   }
 }

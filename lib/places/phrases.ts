@@ -4,7 +4,7 @@ import { formatCount, formatList } from '@/lib/utils/format'
 /** Keeps an utterance well under Android's limit of 4,000 characters. */
 const MAX_NAMED_PLACE_COUNT = 10
 
-export type ExitPhrasing = (names: string) => string
+type ExitPhrasing = (names: string) => string
 
 type NamedPlace = Pick<PlaceDetails, 'name' | 'reminderText'>
 

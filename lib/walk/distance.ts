@@ -108,7 +108,7 @@ function getDepartureRadiusM({ accuracyM, speedMps }: LocationFix): number {
   return Math.max(minRadiusM, DEPARTURE_RADIUS_FACTOR * accuracyM)
 }
 
-/** Android reports a missing speed as 0, so only a positive value is a measurement. */
+/** A receiver may report a missing speed as 0, so only a positive value is a measurement. */
 function getSpeedBoundMps({ from, to }: TrackStep): number {
   const speedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0)
   return speedMps > 0 ? SPEED_BOUND_FACTOR * speedMps : MAX_RUNNING_SPEED_MPS
