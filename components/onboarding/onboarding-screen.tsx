@@ -22,6 +22,7 @@ export function OnboardingScreen(): ReactElement {
   const { onboarding, services } = useRuntime()
   const step = useStore(onboarding.store, (state) => state.step)
   const { pose, title, message, rows } = STEP_CONTENT[services.system.platform][step]
+  const isIntroduction = step === 'introduction'
   const isVisible = useIsScreenVisible()
   const freeHeight = useViewport().height - CONTENT_HEIGHT
   const companionWidth = Math.min(MAX_COMPANION_WIDTH, Math.max(MIN_COMPANION_WIDTH, freeHeight))
@@ -34,27 +35,31 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen hasBottomInset>
-      {step === 'introduction' ? null : <StepProgress step={step} />}
+      {isIntroduction ? null : <StepProgress step={step} />}
       <ScrollView
         ref={scrollView}
         tabIndex={0}
         alwaysBounceVertical={false}
-        contentContainerClassName="grow gap-2 px-4 pb-3">
-        <View className="grow items-center justify-center">
-          <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+        contentContainerClassName="grow">
+        <View className="grow gap-2 px-4 pb-3">
+          <View className="grow items-center justify-center">
+            <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+          </View>
+          <Text variant="eyebrow">
+            {isIntroduction ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
+          </Text>
+          <Text variant={freeHeight < MIN_COMPANION_WIDTH ? 'heading' : 'display'}>{title}</Text>
+          <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
+          <ListCard>
+            {rows.map((row) => (
+              <ListRow key={row.title} {...row} />
+            ))}
+          </ListCard>
         </View>
-        <Text variant="eyebrow">
-          {step === 'introduction' ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
-        </Text>
-        <Text variant={freeHeight < MIN_COMPANION_WIDTH ? 'heading' : 'display'}>{title}</Text>
-        <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
-        <ListCard>
-          {rows.map((row) => (
-            <ListRow key={row.title} {...row} />
-          ))}
-        </ListCard>
+        {/* Below the disclosures, so that a small screen cannot hide one behind the button. */}
+        {isIntroduction ? <StepActions step={step} /> : null}
       </ScrollView>
-      <StepActions step={step} />
+      {isIntroduction ? null : <StepActions step={step} />}
     </Screen>
   )
 }
