@@ -61,7 +61,7 @@ export function AskBar(): ReactElement {
             input.clearErrors()
             onFieldFocus()
           }}
-          className={`min-h-11 min-w-0 flex-1 rounded-full border bg-background px-4 py-2 font-sans text-[15px] text-foreground web:outline-none ${hasFocus ? 'border-primary' : 'border-border'}`}
+          className={`min-h-11 min-w-0 flex-1 rounded-full border bg-background px-4 py-2 font-sans text-[15px] text-foreground web:outline-none web:placeholder-shown:text-foreground ${hasFocus ? 'border-primary' : 'border-border'}`}
         />
         <IconButton
           variant="primary"

@@ -1,5 +1,5 @@
-import { useAnnouncement } from '@/components/ask/use-announcement'
 import { Text } from '@/components/ui/text'
+import { FieldError } from '@/components/ui/text-field'
 import { getQuestionLength, MAX_QUESTION_LENGTH } from '@/lib/replies/question-text'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -18,15 +18,10 @@ export function QuestionHint({ text, wasEmptyRefused }: QuestionHintProps): Reac
   const showsCounter = length >= MIN_COUNTER_LENGTH
   const lengthHint = length > MAX_QUESTION_LENGTH ? TOO_LONG_HINT : null
   const hint = wasEmptyRefused ? EMPTY_HINT : lengthHint
-  useAnnouncement(hint)
   if (!hint && !showsCounter) return null
   return (
-    <View className="flex-row items-center justify-end gap-3 px-4">
-      {hint ? (
-        <Text role="alert" variant="secondary" className="flex-1 text-destructive">
-          {hint}
-        </Text>
-      ) : null}
+    <View className="flex-row items-center gap-3 px-4">
+      <View className="flex-1">{hint ? <FieldError message={hint} /> : null}</View>
       {showsCounter ? (
         <Text variant="caption" className={hint ? 'font-mono text-destructive' : 'font-mono'}>
           {`${length}/${MAX_QUESTION_LENGTH}`}

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '@/components/ask/use-announcement'
 import { Banner } from '@/components/ui/banner'
 import { Button, IconButton } from '@/components/ui/button'
 import { useRuntime } from '@/hooks/use-runtime'
@@ -8,7 +7,7 @@ import type { DictationPermission } from '@/lib/replies/dictation'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, type ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import { AccessibilityInfo, ScrollView } from 'react-native'
 import { useStore } from 'zustand'
 
 const EXPLANATIONS = {
@@ -62,7 +61,7 @@ export function VoiceNotice({
   onDismiss,
 }: DismissProps & { kind: VoiceNoticeKind }): ReactElement {
   const { title, message } = EXPLANATIONS[kind]
-  useAnnouncement(`${title}. ${message}`)
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
   return (
     <ScrollView
       alwaysBounceVertical={false}

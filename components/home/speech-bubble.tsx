@@ -17,8 +17,8 @@ import type { LucideIcon } from 'lucide-react-native'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import Moon from 'lucide-react-native/icons/moon'
 import Volume2 from 'lucide-react-native/icons/volume-2'
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
 import { useStore } from 'zustand'
 
 const REMARK_DISPLAY_DURATION_MS = 10 * MINUTE_MS
@@ -29,7 +29,7 @@ export function SpeechBubble(): ReactElement {
   return (
     <Card
       testID="speech-bubble"
-      className="min-h-[120px] flex-1 justify-center gap-1.5 rounded-3xl rounded-bl px-3.5">
+      className="min-h-[120px] flex-1 justify-center gap-1.5 rounded-3xl rounded-tl px-3.5">
       {phase === 'idle' ? <RemarkContent /> : null}
       {phase === 'listening' ? <Text variant="speech">I’m listening, dear.</Text> : null}
       {phase === 'thinking' ? <ThinkingContent /> : null}
@@ -55,6 +55,10 @@ function QuotedQuestion({ text }: { text?: string | null }): ReactElement | null
 function RemarkContent(): ReactElement {
   const { text, remark } = useBubbleContent()
   const caption = useCaption(remark)
+  const isSilencedReply = isReply(remark) && Boolean(remark?.unspokenReason)
+  useEffect(() => {
+    if (isSilencedReply) AccessibilityInfo.announceForAccessibility(text)
+  }, [isSilencedReply, text])
   return (
     <>
       <QuotedQuestion text={remark?.questionText} />
@@ -84,8 +88,7 @@ function useBubbleContent(): { text: string; remark?: LatestRemark } {
     () => remark && isYoungerThan(services.clock, remark.createdAt, REMARK_DISPLAY_DURATION_MS)
   )
   if (activeRequest && activeRequest.id !== remark?.id) return { text: activeRequest.text }
-  const wasRequested = remark?.kind === 'answer' || remark?.kind === 'status'
-  if (remark && (activeRequest || (isRecent && (isMonitoring || wasRequested)))) {
+  if (remark && (activeRequest || (isRecent && (isMonitoring || isReply(remark))))) {
     return { text: remark.text, remark }
   }
   return {
@@ -93,6 +96,10 @@ function useBubbleContent(): { text: string; remark?: LatestRemark } {
       ? 'Carry on, dear. I’ll say if anything changes.'
       : 'Having a rest. Switch monitoring on to wake me.',
   }
+}
+
+function isReply(remark?: LatestRemark): boolean {
+  return remark?.kind === 'answer' || remark?.kind === 'status'
 }
 
 function useCaption(remark: LatestRemark | undefined): { icon?: LucideIcon; text: string } | null {

@@ -105,7 +105,7 @@ export function formatHeight(relAltM: number): string {
 
 export function formatSteps(stepCount: number, { stepsCountedSince }: SensorSnapshot): string {
   const period =
-    stepsCountedSince === null ? 'today' : `since ${formatClockTime(stepsCountedSince)}`
+    stepsCountedSince === null ? 'today' : `since ${formatClockTime(stepsCountedSince)} today`
   return `${formatCount(stepCount, 'step')} ${period}`
 }
 

@@ -50,6 +50,6 @@ function normalizeCharacters(question: string): string {
     .replace(/[‘’ʼ`´]/g, "'")
     .normalize('NFKD')
     .replace(/'re\b/g, ' are')
-    .replace(/\bhow hi\b/g, 'how high')
+    .replace(/\bhow\s+hi\b/g, 'how high')
     .replace(/['\u0300-\u036f]/g, '')
 }

@@ -1,19 +1,24 @@
 /** Words that say nothing about the subject of a question. */
 export const NEUTRAL_WORDS = splitWords(`
-  a about after afternoon again ago ahead all already alright also am amount an another any anything
-  anywhere are around as ask at away back be been before being bit by can cannot cant change changed
-  changes check close could count current curious day detect detected detecting did didnt do does
-  doing done dont down earlier else enough evening ever far feel feeling felt few find for from get
-  getting give go going gone good got had happen happened has have having help here how i idea if in
-  info information into is isnt it kind know last lately latest let level levels like likely look
-  looking looks lot love made many may me mean measure measured measurement might mind minute moment
-  month more morning much must my near nearby nearly need next night no normal not notice noticed
-  now number odd of off ok okay on one or out over phone pick picking present quick read reading
-  recent recently reckon remind report right said say saying says see seem seems sense sensing shall
-  should show since so some something soon sort speak standing status strange sure take taken tell
-  than that the then there these think this those to today todays tomorrow tonight too took total
-  unusual up update usual value want wanted was week weekend weird were what whether will with
-  wonder wondering would yes yesterday yet you your later
+  a able about according after afternoon afterwards again ago ahead all already alright also am
+  amount an another any anything anyway anywhere approximate are area around as ask at aware away
+  back be been before being beside best bit breakfast by can cannot cant change changed changes
+  check close compared confirm could count curious current data day days details detect detected
+  detecting did didnt dinner do does doing done dont down earlier else enough estimate evening ever
+  explain far feel feeling felt few figure find finding for from get getting give go going gone good
+  got guess had happen happened has have havent having help here hour hours how i idea if in info
+  information into is isnt it itself kind know last lately later latest less let level levels like
+  likely little look looking looks lot love lunch lunchtime made many may me mean measure measured
+  measurement midnight might mind mine minute minutes moment month more morning most much must my
+  myself near nearby nearly need next night no noon normal not notice noticed now number odd of off
+  ok okay on one or out over phone pick picking present question quick read reading readings recent
+  recently reckon register registered remind report right round said say saying says sec second
+  seconds see seem seems sense sensed sensing sensor sensors shall should show showing since
+  sitting so some something somewhere soon sort speak spot standing status stood strange stuff
+  suppose supposed sure take taken tell telling than that the then there these think this those
+  though till to today todays tomorrow tonight too took total until unusual up update usual value
+  vicinity want wanted was wasnt week weekend weird well were what when where whereabouts whether
+  while will wise with woke wonder wondering wont would yes yesterday yet you your
 `)
 
 /** Removed before matching, so that they cannot split a phrase. */
@@ -24,7 +29,7 @@ export const FILLER_WORDS = splitWords(`
   very yo
 `)
 
-/** Contractions (without apostrophes), abbreviations, and typos too short to correct by rule. */
+/** Contractions (without apostrophes), abbreviations, and typos that the spelling rules miss. */
 export const WORD_REPLACEMENTS = new Map(
   Object.entries({
     whats: 'what is',
@@ -63,6 +68,7 @@ export const WORD_REPLACEMENTS = new Map(
     weathers: 'weather is',
     ways: 'way is',
     steppes: 'steps',
+    wheather: 'weather',
   })
 )
 
@@ -84,7 +90,10 @@ export const PHRASE_REPLACEMENTS: readonly [RegExp, string][] = [
 
 /** English words that are one typing error away from a topic word, and are never corrected. */
 export const PROTECTED_WORDS = splitWords(`
-  flour flaw witch weigh whey wear ware reigning stops steep
+  aptitude beating blood bumper chilli climber decent eats fading fiercest flaw flood floods flour
+  freeing frog header hearing hitter lighting meal metallica musty nappy pace painting placed
+  pressured reigning ruined ruining sake shame shower showing snake snakes stars starts states
+  statue statues stays steep stops stores tempo walker ware wear weigh wendy witch
 `)
 
 export function splitWords(text: string): string[] {

@@ -1,0 +1,55 @@
+import { getQuestionLength, SUGGESTED_QUESTIONS } from '@/lib/replies/question-text'
+import { classifyQuestion } from '@/lib/replies/topics'
+import questionsByTopic from '@/test/unit/replies/questions-by-topic.json'
+import fc from 'fast-check'
+
+/** The labels are model-labelled. A key lists the expected topics in alphabetical order. */
+const { none: unrelatedQuestions, ...relatedQuestionsByTopic } = questionsByTopic
+const relatedCases = Object.entries(relatedQuestionsByTopic).flatMap(([expected, questions]) =>
+  questions.map((question) => ({ question, expected }))
+)
+
+test('classifies at least 98% of the related questions correctly', () => {
+  const misses = relatedCases.filter(
+    ({ question, expected }) => classifyQuestion(question).sort().join('+') !== expected
+  )
+  expect(relatedCases.length).toBeGreaterThan(300)
+  expect(misses.slice(Math.floor(relatedCases.length * 0.02))).toEqual([])
+})
+
+test('finds no topic in any unrelated question', () => {
+  expect(unrelatedQuestions.filter((question) => classifyQuestion(question).length > 0)).toEqual([])
+})
+
+test('each suggested question has its own topic', () => {
+  expect(SUGGESTED_QUESTIONS.flatMap(classifyQuestion)).toEqual([
+    'direction',
+    'weather',
+    'steps',
+    'height',
+    'magnet',
+    'place',
+    'pressure',
+    'shake',
+  ])
+})
+
+test('ignores case, apostrophe style, spacing and politeness', () => {
+  for (const { question } of relatedCases) {
+    const variant = `  Hey Pearl, ${question.toUpperCase().replace(/'/g, '’').replace(/ /g, '  ')} please?! 🙂`
+    expect([question, classifyQuestion(variant)]).toEqual([question, classifyQuestion(question)])
+  }
+})
+
+test('returns distinct topics for arbitrary text', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 300 }), (text) => {
+      const topics = classifyQuestion(`weather, ${text}, weather`)
+      expect(topics.filter((topic) => topic === 'weather')).toHaveLength(1)
+    })
+  )
+})
+
+test.each(['a', '🙂', '👍🏽', '❤️', '🇬🇧', '👨‍👩‍👧‍👦'])('counts %s as one character', (character) => {
+  expect(getQuestionLength(` ${character.repeat(3)} `)).toBe(3)
+})
