@@ -10,7 +10,7 @@ import {
 
 const PAGE_SIZE = 50
 
-export interface RemarkPage {
+interface RemarkPage {
   /** The filter that produced `remarks`. It trails the requested filter while that one loads. */
   kind: RemarkKind | undefined
   remarks: LoggedRemark[]

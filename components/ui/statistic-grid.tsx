@@ -15,13 +15,13 @@ export function StatisticGrid({
 }): ReactElement {
   const fitsOneRow = useViewport().textScaledWidth >= MIN_WIDTH_FOR_ONE_ROW
   return (
-    <View className="flex-row flex-wrap gap-y-2">
+    <View className="flex-row flex-wrap justify-between gap-y-2">
       {Object.entries(statistics).map(([label, quantity]) => (
         <View
           key={label}
           accessible
           testID={`statistic-${label}`}
-          className={`gap-0.5 ${fitsOneRow ? 'flex-1' : 'w-1/2'}`}>
+          className={`gap-0.5 ${fitsOneRow ? 'min-w-[23%]' : 'min-w-[50%] pr-2'}`}>
           <Text variant="caption">{label}</Text>
           <Measurement {...quantity} />
         </View>

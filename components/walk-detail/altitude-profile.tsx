@@ -36,8 +36,8 @@ export function AltitudeProfile({ frames, width }: AltitudeProfileProps): ReactE
       </Svg>
       <Text variant="caption">
         {minText === maxText
-          ? `Altitude level at ${minText} m`
-          : `Altitude between ${minText} and ${maxText} m`}
+          ? `Altitude level at ${minText}\u00a0m`
+          : `Altitude between ${minText} and ${maxText}\u00a0m`}
       </Text>
     </View>
   )

@@ -8,6 +8,9 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+/** A crop drops more of the top, which is mostly sky, than of the ground ahead. */
+const CROP_POSITION = { left: '50%', top: '70%' } as const
+
 interface FrameImageProps {
   imagePath: string
   /** `fullScreen` shows the whole image; the others crop it to fill the view. */
@@ -42,6 +45,7 @@ export function FrameImage({ imagePath, variant, className }: FrameImageProps): 
           cachePolicy="memory"
           recyclingKey={imagePath}
           contentFit={variant === 'fullScreen' ? 'contain' : 'cover'}
+          contentPosition={variant === 'fullScreen' ? 'center' : CROP_POSITION}
           onError={() => setUndecodablePath(imagePath)}
           style={StyleSheet.absoluteFill}
         />

@@ -14,6 +14,10 @@ import { useStore } from 'zustand'
 /** iOS crops each picture to the preview, so this ratio must not follow the screen's shape. */
 const PREVIEW_ASPECT_RATIO = 3 / 4
 const SCREEN_PADDING = 16
+/** The share of the clipped height that comes off the top, which is mostly sky. */
+const TOP_CLIP_FRACTION = 0.7
+/** With larger text, the banner and labels can need more height than the preview has. */
+const MIN_WIDTH_FOR_HEIGHT_LIMIT = 280
 
 const PAUSED_STATUS = {
   icon: Pause,
@@ -41,17 +45,24 @@ export const CameraPanel = memo(function CameraPanel({
 }: CameraPanelProps): ReactElement {
   const { CameraPreview } = useDeviceViews()
   const isCameraAvailable = useStore(useRuntime().walk.store, (state) => state.isCameraAvailable)
-  const previewHeight = (useViewport().width - 2 * SCREEN_PADDING) / PREVIEW_ASPECT_RATIO
+  const { width, textScaledWidth } = useViewport()
+  const previewHeight = (width - 2 * SCREEN_PADDING) / PREVIEW_ASPECT_RATIO
   const isCovered = isPaused || !isCameraAvailable
   return (
     <View
       className="min-h-48 grow justify-between gap-2 overflow-hidden rounded-3xl bg-muted p-2.5"
-      style={{ maxHeight: previewHeight }}>
-      <View className="absolute inset-0 justify-center">
-        <View style={{ height: previewHeight }}>
-          <CameraPreview isActive={isActive} />
-          <HazardBoxes />
-        </View>
+      style={{
+        maxHeight: textScaledWidth < MIN_WIDTH_FOR_HEIGHT_LIMIT ? undefined : previewHeight,
+      }}>
+      <View
+        className="absolute inset-x-0"
+        style={{
+          height: previewHeight,
+          top: `${100 * TOP_CLIP_FRACTION}%`,
+          marginTop: -previewHeight * TOP_CLIP_FRACTION,
+        }}>
+        <CameraPreview isActive={isActive} />
+        <HazardBoxes />
       </View>
       {isCovered ? <View className="absolute inset-0 bg-muted" /> : null}
       {isCovered ? (

@@ -31,7 +31,7 @@ export function IntervalCard({ isAnimated }: { isAnimated: boolean }): ReactElem
           onChange={setIntervalM}
         />
         <Text variant="caption">
-          {`One frame every ${intervalM} m, about ${formatCount(1000 / intervalM, 'frame')} a kilometre.`}
+          {`That’s about ${formatCount(1000 / intervalM, 'frame')} a kilometre.`}
         </Text>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { Badge } from '@/components/ui/badge'
 import { ScreenHeader } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
+import { useViewport } from '@/components/ui/viewport'
 import { CameraPanel } from '@/components/walk/camera-panel'
 import { GpsBadge } from '@/components/walk/gps-badge'
 import { LatestFrames } from '@/components/walk/latest-frames'
@@ -11,6 +12,9 @@ import { getGpsQuality } from '@/lib/walk-display/gps-quality'
 import type { ActiveWalk } from '@/lib/walk/types'
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
+
+/** On a shorter screen the preview needs the space. */
+const MIN_HEIGHT_FOR_LATEST_FRAMES = 640
 
 interface RecordingViewProps {
   activeWalk: ActiveWalk
@@ -24,6 +28,7 @@ export function RecordingView({
   isCameraActive,
 }: RecordingViewProps): ReactElement {
   const { isPaused, durationMs, sessionId } = activeWalk
+  const showsLatestFrames = useViewport().height >= MIN_HEIGHT_FOR_LATEST_FRAMES
   return (
     <>
       <ScreenHeader title="Walk">
@@ -47,7 +52,7 @@ export function RecordingView({
           isGpsPoor={getGpsQuality(accuracyM) === 'poor'}
         />
         <RecordingStatistics activeWalk={activeWalk} />
-        <LatestFrames sessionId={sessionId} />
+        {showsLatestFrames ? <LatestFrames sessionId={sessionId} /> : null}
       </ScrollView>
       <RecordingControls isPaused={isPaused} />
     </>

@@ -12,7 +12,7 @@ const VERTICAL_MARGIN = 4
 const MIN_RANGE_M = 10
 const MAX_BUCKET_COUNT = 100
 
-export interface AltitudeLayout {
+interface AltitudeLayout {
   vertices: Point[]
   rangeM: Range
 }

@@ -1,5 +1,6 @@
+import { MAX_WALK_ACCURACY_M } from '@/lib/walk/distance-gate'
+
 const MAX_GOOD_ACCURACY_M = 15
-const MAX_USABLE_ACCURACY_M = 50
 
 /** Distance does not accumulate while the quality is `searching` or `poor`. */
 export type GpsQuality = 'searching' | 'good' | 'fair' | 'poor'
@@ -8,5 +9,5 @@ export type GpsQuality = 'searching' | 'good' | 'fair' | 'poor'
 export function getGpsQuality(accuracyM: number | null): GpsQuality {
   if (accuracyM === null) return 'searching'
   if (accuracyM <= MAX_GOOD_ACCURACY_M) return 'good'
-  return accuracyM <= MAX_USABLE_ACCURACY_M ? 'fair' : 'poor'
+  return accuracyM <= MAX_WALK_ACCURACY_M ? 'fair' : 'poor'
 }

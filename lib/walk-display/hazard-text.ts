@@ -1,5 +1,5 @@
-import { HAZARDS, type Hazard } from '@/db/walk-frames'
-import { capitalizeFirstLetter, formatList } from '@/lib/utils/format'
+import type { Hazard } from '@/db/walk-frames'
+import { formatHazardRemark } from '@/lib/walk/hazard-phrases'
 
 export const HAZARD_LABELS: Record<Hazard, string> = {
   person: 'Person',
@@ -7,18 +7,10 @@ export const HAZARD_LABELS: Record<Hazard, string> = {
   dark: 'Dark',
 }
 
-const HAZARD_SUBJECTS: Record<Hazard, string> = {
-  person: 'someone',
-  largeObject: 'something large',
-  dark: 'darkness',
-}
-
 /** One banner headline that names all of `hazards`, which must not be empty. */
 export function formatHazardHeadline(hazards: readonly Hazard[]): string {
-  if (hazards.every((hazard) => hazard === 'dark')) return 'It seems to be dark ahead'
-  const subjects = HAZARDS.filter((hazard) => hazards.includes(hazard)).map(
-    (hazard) => HAZARD_SUBJECTS[hazard]
-  )
-  const verb = subjects.length === 1 ? 'seems' : 'seem'
-  return capitalizeFirstLetter(`${formatList(subjects)} ${verb} to be ahead`)
+  if (hazards.length > 1) return formatHazardRemark('seem to be ahead', hazards)
+  return hazards[0] === 'dark'
+    ? 'It seems to be dark ahead'
+    : formatHazardRemark('seems to be ahead', hazards)
 }
