@@ -21,6 +21,7 @@ export default defineConfig({
   },
   webServer: {
     command: `npm run serve --workspace dev -- --port ${port}`,
+    cwd: __dirname,
     port,
     // Setting SIMULATOR_PORT to the port of `npm run dev` tests that server instead of the export.
     reuseExistingServer: process.env.SIMULATOR_PORT !== undefined,

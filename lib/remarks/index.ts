@@ -91,15 +91,13 @@ export function createRemarks(context: RemarksContext): Remarks {
 
   async function storeRemark(remark: Remark, question: RemarkDraft['question']): Promise<boolean> {
     if (!isStarted) return false
-    const isWritten = await writeToLog(async (sql) => {
+    store.setState({ latestRemark: { ...remark, questionText: question?.text ?? null } })
+    return writeToLog(async (sql) => {
       await upsertRemark(sql, remark)
       if (!question) return
       const id = services.system.createUuid()
       await insertQuestion(sql, { ...question, id, answerRemarkId: remark.id })
     })
-    const latestRemark = { ...remark, questionText: question?.text ?? null }
-    if (isStarted) store.setState({ latestRemark })
-    return isWritten
   }
 
   return {
