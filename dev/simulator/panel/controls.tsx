@@ -42,7 +42,14 @@ export function ButtonGrid({ children }: { children: ReactNode }): ReactElement 
 }
 
 export function PanelButton(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button variant="outline" size="compact" className="bg-background px-2" {...props} />
+  return (
+    <Button
+      variant="outline"
+      size="compact"
+      className="gap-1.5 bg-background px-1.5 [&>div]:text-sm"
+      {...props}
+    />
+  )
 }
 
 /** Runs one scenario at a time: every scenario button is disabled while one is running. */
