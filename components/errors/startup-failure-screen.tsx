@@ -13,7 +13,7 @@ const NEWER_FORMAT_TEXT = {
 const OPEN_FAILURE_TEXT = {
   title: 'Couldn’t open your data',
   message:
-    'Your phone may be short of space. Free some up or restart it, then try again. Clamour never wipes your data unless you ask.',
+    'Your phone may be short of space. Free some up or restart it, then try again. As a last resort, reinstalling Clamour erases your data and starts afresh.',
 }
 
 export function StartupFailureScreen(): ReactElement {

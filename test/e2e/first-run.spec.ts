@@ -33,13 +33,16 @@ test('first run with everything skipped: each tab says what it lacks', async ({ 
   await expect(notice).toContainText('Monitoring works only while Clamour is open')
   for (const [tabName, expectedText] of [
     ['Walk', 'Walks need the camera'],
-    ['Places', 'Places need your location'],
     ['Log', 'No walks recorded'],
     ['Settings', 'Needs location permission'],
+    ['Places', 'No places yet'],
   ]) {
     await openTab(tabName)
     await expect(phone.getByText(expectedText).last()).toBeVisible()
   }
+  await phone.getByRole('button', { name: 'Add where I am' }).click()
+  await expect(phone.getByText('Places need your location').last()).toBeVisible()
+  await phone.getByRole('button', { name: 'Back' }).click()
 
   await test.step('a refused permission is granted in the system settings', async () => {
     await openTab('Home')
