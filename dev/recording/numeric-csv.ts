@@ -3,9 +3,6 @@ import Papa from 'papaparse'
 /** A sensor misorders an occasional sample. More than this share means the file was re-sorted. */
 const MAX_UNORDERED_FRACTION = 0.25
 
-/** A fault in a recording's files. The message is meant for the person who supplied them. */
-export class RecordingError extends Error {}
-
 /**
  * Returns each row's `timestampMs` followed by its `valueColumns`. An empty value is NaN, which the
  * runtime treats as it treats any bad sample.
@@ -20,8 +17,8 @@ export function parseNumericCsv(
   const headerIndex = Math.max(0, lines.findIndex(hasContent))
   const header = (lines.at(headerIndex) ?? []).map((cell) => cell.trim())
   const cellIndexes = columnNames.map((name) => header.indexOf(name))
-  const createError = (lineIndex: number, message: string): RecordingError =>
-    new RecordingError(`${fileName}, line ${lineIndex + 1}: ${message}`)
+  const createError = (lineIndex: number, message: string): Error =>
+    new Error(`${fileName}, line ${lineIndex + 1}: ${message}`)
 
   function parseRow(cells: string[], lineIndex: number): number[] {
     if (cells.length !== header.length) {

@@ -1,6 +1,8 @@
-import { parseNumericCsv, RecordingError } from '@/dev/recording/numeric-csv'
+import { parseNumericCsv } from '@/dev/recording/numeric-csv'
 import type { LocationFix } from '@/lib/device/location'
 import type { PressureSample, VectorSample } from '@/lib/device/sensors'
+import { sanitizeFix } from '@/lib/location/validation'
+import { SAMPLE_VALIDATORS } from '@/lib/monitoring/validation'
 
 export const SAMPLE_FILE_NAMES = [
   'barometer.csv',
@@ -8,9 +10,6 @@ export const SAMPLE_FILE_NAMES = [
   'magnetometer.csv',
   'location.csv',
 ] as const
-
-const VECTOR_COLUMNS = ['x', 'y', 'z']
-const LOCATION_COLUMNS = ['lat', 'lon', 'accuracyM', 'altitudeM', 'speedMps', 'courseDeg']
 
 export type RecordedFix = Omit<LocationFix, 'epochMs'> & { timestampMs: number }
 
@@ -22,36 +21,59 @@ export interface Recording {
   location: RecordedFix[]
 }
 
-/** `fileTexts` maps file names to contents. Throws a `RecordingError` for bad input. */
+interface RowFormat<Sample> {
+  /** The columns after `timestampMs`. */
+  columnNames: string[]
+  convertRow(row: number[]): Sample
+}
+
+const PRESSURE_FORMAT: RowFormat<PressureSample> = {
+  columnNames: ['pressureHpa'],
+  convertRow: ([timestampMs, pressureHpa]) => ({ timestampMs, pressureHpa }),
+}
+
+const VECTOR_FORMAT: RowFormat<VectorSample> = {
+  columnNames: ['x', 'y', 'z'],
+  convertRow: ([timestampMs, x, y, z]) => ({ timestampMs, x, y, z }),
+}
+
+const FIX_FORMAT: RowFormat<RecordedFix> = {
+  columnNames: ['lat', 'lon', 'accuracyM', 'altitudeM', 'speedMps', 'courseDeg'],
+  convertRow([timestampMs, lat, lon, accuracyM, ...optionalCells]) {
+    const [altitudeM, speedMps, courseDeg] = optionalCells.map((cell) =>
+      Number.isNaN(cell) ? null : cell
+    )
+    return { timestampMs, lat, lon, accuracyM, altitudeM, speedMps, courseDeg }
+  },
+}
+
+/** `fileTexts` maps file names to contents. The error for bad input names the file. */
 export function parseRecording(fileTexts: ReadonlyMap<string, string>): Recording {
-  function readRows(fileName: (typeof SAMPLE_FILE_NAMES)[number], columns: string[]): number[][] {
+  function readSamples<Sample>(
+    fileName: (typeof SAMPLE_FILE_NAMES)[number],
+    { columnNames, convertRow }: RowFormat<Sample>,
+    isValidSample: (sample: Sample) => boolean
+  ): Sample[] {
     const text = fileTexts.get(fileName)
-    return text === undefined ? [] : parseNumericCsv(fileName, text, columns)
+    if (text === undefined) return []
+    const samples = parseNumericCsv(fileName, text, columnNames).map(convertRow)
+    if (samples.length === 0 || samples.some(isValidSample)) return samples
+    throw new Error(`${fileName}: no row is a valid sample; check the values and their units`)
   }
 
+  const { pressure, acceleration, magneticField } = SAMPLE_VALIDATORS
   const recording: Recording = {
-    pressure: readRows('barometer.csv', ['pressureHpa']).map(convertToPressureSample),
-    acceleration: readRows('accelerometer.csv', VECTOR_COLUMNS).map(convertToVectorSample),
-    magneticField: readRows('magnetometer.csv', VECTOR_COLUMNS).map(convertToVectorSample),
-    location: readRows('location.csv', LOCATION_COLUMNS).map(convertToFix),
+    pressure: readSamples('barometer.csv', PRESSURE_FORMAT, pressure),
+    acceleration: readSamples('accelerometer.csv', VECTOR_FORMAT, acceleration),
+    magneticField: readSamples('magnetometer.csv', VECTOR_FORMAT, magneticField),
+    location: readSamples('location.csv', FIX_FORMAT, isValidFix),
   }
   if (Object.values(recording).every((samples: unknown[]) => samples.length === 0)) {
-    throw new RecordingError(`No samples found in any of ${SAMPLE_FILE_NAMES.join(', ')}`)
+    throw new Error(`No samples found in any of ${SAMPLE_FILE_NAMES.join(', ')}`)
   }
   return recording
 }
 
-function convertToPressureSample([timestampMs, pressureHpa]: number[]): PressureSample {
-  return { timestampMs, pressureHpa }
-}
-
-function convertToVectorSample([timestampMs, x, y, z]: number[]): VectorSample {
-  return { timestampMs, x, y, z }
-}
-
-function convertToFix([timestampMs, lat, lon, accuracyM, ...optionalCells]: number[]): RecordedFix {
-  const [altitudeM, speedMps, courseDeg] = optionalCells.map((cell) =>
-    Number.isNaN(cell) ? null : cell
-  )
-  return { timestampMs, lat, lon, accuracyM, altitudeM, speedMps, courseDeg }
+export function isValidFix(fix: RecordedFix): boolean {
+  return sanitizeFix({ ...fix, epochMs: 0 }) !== null
 }

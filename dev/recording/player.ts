@@ -1,7 +1,8 @@
 import type { RecordedFix, Recording } from '@/dev/recording/parse-recording'
-import type { SampleSink } from '@/dev/world'
 
-export const RECORDED_SENSOR_NAMES = ['pressure', 'acceleration', 'magneticField'] as const
+const SENSOR_NAMES = ['pressure', 'acceleration', 'magneticField'] as const
+
+type RecordedSensorName = (typeof SENSOR_NAMES)[number]
 
 /** Merges a recording's files in time order. The caller supplies the passing of time. */
 export interface Player {
@@ -12,7 +13,7 @@ export interface Player {
 }
 
 interface PlayerOutput {
-  emitSample: SampleSink
+  emitSample(name: RecordedSensorName, sample: Recording[RecordedSensorName][number]): void
   emitFix(fix: RecordedFix): void
 }
 
@@ -23,7 +24,7 @@ interface Track {
 
 export function createPlayer(recording: Recording, { emitSample, emitFix }: PlayerOutput): Player {
   const tracks = [
-    ...RECORDED_SENSOR_NAMES.map((name) =>
+    ...SENSOR_NAMES.map((name) =>
       createTrack(recording[name], (index) => emitSample(name, recording[name][index]))
     ),
     createTrack(recording.location, (index) => emitFix(recording.location[index])),

@@ -1,4 +1,3 @@
-import { RecordingError } from '@/dev/recording/numeric-csv'
 import { parseRecording, SAMPLE_FILE_NAMES, type Recording } from '@/dev/recording/parse-recording'
 import { placeDetailsSchema } from '@/lib/places/schema'
 import { readdirSync, readFileSync } from 'node:fs'
@@ -47,5 +46,5 @@ function parsePlaces(text: string): RecordedPlace[] {
   const [issue] = result.issues
   const fieldPath = v.getDotPath(issue)
   const position = fieldPath === null ? '' : `, field ${fieldPath}`
-  throw new RecordingError(`${PLACES_FILE_NAME}${position}: ${issue.message}`)
+  throw new Error(`${PLACES_FILE_NAME}${position}: ${issue.message}`)
 }

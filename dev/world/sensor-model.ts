@@ -52,3 +52,8 @@ export function measureMagneticField(
     z: -VERTICAL_FIELD_UT - motion.magnetFieldUT + sampleNoise(FIELD_NOISE_UT),
   }
 }
+
+/** The inverse of `measurePressure`, without noise. */
+export function computeHeightM({ seaLevelPressureHpa }: WorldState, pressureHpa: number): number {
+  return 44330 * (1 - (pressureHpa / seaLevelPressureHpa) ** 0.1903)
+}
