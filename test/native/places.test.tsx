@@ -48,3 +48,15 @@ test('the list says why exits are off, and leads to Place edit', async () => {
   await advanceTime(0)
   expect(screen.getByLabelText('Reminder (optional)')).toHaveDisplayValue('badge')
 })
+
+test('a list of 200 places mounts only the rows near the screen', async () => {
+  const app = await launchRuntime()
+  for (let index = 0; index < 200; index++) {
+    await app.runtime.places.addPlace(
+      { name: `Shop ${index}`, radiusM: 50, reminderText: '' },
+      ORIGIN
+    )
+  }
+  await renderApp(app, '/places')
+  expect(screen.getAllByTestId('place-row').length).toBeLessThan(40)
+})
