@@ -8,6 +8,7 @@ export const CONFIRMATION_FIX_COUNT = 3
 export const CONFIRMATION_DURATION_MS = 30_000
 /** Below the 30 m hysteresis, so that noise alone cannot cross it in one step. */
 const STEP_TOLERANCE_M = 20
+const MAX_OPEN_SKY_ACCURACY_M = 15
 
 export interface ContinuityCheck {
   /** Returns whether movement explains `fix` and the fixes shortly before it. */
@@ -22,11 +23,11 @@ export function createContinuityCheck(): ContinuityCheck {
 
   /** The part of the step to `fix` that neither its speed nor the preceding step explains. */
   function computeJumpM(fix: LocationFix): number {
-    if (!previousFix) return reportsMovement(fix) ? 0 : Infinity
+    const speedMps = getCredibleSpeedMps(fix, previousFix)
+    if (!previousFix) return speedMps > 0 ? 0 : Infinity
     const elapsedS = Math.max(0, computeElapsedS(previousFix, fix))
     const step = computeDisplacement(previousFix, fix)
-    const reachM = reportsMovement(fix) ? 2 * (fix.speedMps ?? 0) * elapsedS : 0
-    let unexplainedM = Math.hypot(step.eastM, step.northM) - reachM
+    let unexplainedM = Math.hypot(step.eastM, step.northM) - 2 * speedMps * elapsedS
     if (earlierFix && earlierFix.epochMs < previousFix.epochMs) {
       const ratio = elapsedS / computeElapsedS(earlierFix, previousFix)
       const { eastM, northM } = computeDisplacement(earlierFix, previousFix)
@@ -51,4 +52,12 @@ export function createContinuityCheck(): ContinuityCheck {
       return remainingMs <= 0 && remainingFixCount <= 0
     },
   }
+}
+
+/** Indoors a receiver can report a false speed with a false position, so a weak fix needs support. */
+function getCredibleSpeedMps(fix: LocationFix, previousFix: LocationFix | null): number {
+  const isSupported =
+    fix.accuracyM <= MAX_OPEN_SKY_ACCURACY_M ||
+    (previousFix !== null && reportsMovement(previousFix))
+  return isSupported && reportsMovement(fix) ? (fix.speedMps ?? 0) : 0
 }

@@ -88,6 +88,13 @@ test.each([
   expect(exitDistancesM).toEqual([])
 })
 
+test('a weak outlier with a false speed gives no exit', () => {
+  const { addFix, exitDistancesM } = createScenario({ radiusM: 50 })
+  for (let index = 0; index < 3; index++) addFix(MINUTE_MS, 0)
+  addFix(MINUTE_MS, 100, { accuracyM: 30, speedMps: 1 })
+  expect(exitDistancesM).toEqual([])
+})
+
 test('an outlier into a place does not enter it', () => {
   const { addFix, exitDistancesM } = createScenario()
   for (const northM of [600, 600, 0, 600, 600, 600, 600]) addFix(MINUTE_MS, northM)
