@@ -1,13 +1,15 @@
+import { BlockerNotice } from '@/components/places/blocker-notice'
 import { PlaceList } from '@/components/places/place-list'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen, ScreenHeader } from '@/components/ui/screen'
+import { useLocationBlocker } from '@/hooks/use-place-blockers'
 import { useRuntime } from '@/hooks/use-runtime'
 import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 
 export function PlacesScreen(): ReactElement {
@@ -15,17 +17,7 @@ export function PlacesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Places" />
-      {places.length > 0 ? (
-        <PlaceList places={places} />
-      ) : (
-        <View className="w-full max-w-[330px] flex-1 self-center">
-          <EmptyState
-            icon={MapPin}
-            title="No places yet — add where you are"
-            message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
-          />
-        </View>
-      )}
+      {places.length > 0 ? <PlaceList places={places} /> : <EmptyPlaceList />}
       <Button
         icon={Plus}
         label="Add where I am"
@@ -33,5 +25,21 @@ export function PlacesScreen(): ReactElement {
         className="mx-4 mb-4 mt-2"
       />
     </Screen>
+  )
+}
+
+function EmptyPlaceList(): ReactElement {
+  const blocker = useLocationBlocker()
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-4">
+      {blocker ? <BlockerNotice kind={blocker} /> : null}
+      <View className="w-full max-w-[330px] grow self-center">
+        <EmptyState
+          icon={MapPin}
+          title="No places yet — add where you are"
+          message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
+        />
+      </View>
+    </ScrollView>
   )
 }

@@ -43,7 +43,7 @@ export function TextField({
         placeholderTextColor={palette['muted-foreground']}
         cursorColor={palette.primary}
         className={mergeClassNames(
-          'min-h-12 rounded-xl border bg-card px-3 py-2 font-sans text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none',
+          'min-h-12 rounded-xl border bg-card px-3 py-2 font-sans text-[16px] text-foreground web:outline-none web:placeholder-shown:text-foreground',
           errorMessage
             ? 'border-destructive focus:border-destructive'
             : 'border-border focus:border-foreground'

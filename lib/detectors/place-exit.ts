@@ -19,7 +19,7 @@ const LAST_INSIDE_RESOLUTION_MS = 5 * MINUTE_MS
 const NEAR_MARGIN_M = 200
 
 /** A run of fixes on the other side of a place's boundary that began with a position jump. */
-export interface PendingCrossing {
+interface PendingCrossing {
   startedAt: number
   fixCount: number
 }
@@ -27,7 +27,7 @@ export interface PendingCrossing {
 /** Keyed by place id. */
 export type PendingCrossings = Record<string, PendingCrossing>
 
-export interface PlaceExitResult {
+interface PlaceExitResult {
   /** New versions of the places whose presence changed. */
   changedPlaces: Place[]
   /** The exits to announce. */
