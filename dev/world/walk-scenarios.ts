@@ -1,7 +1,5 @@
 import type { World } from '@/dev/world'
-import { walkStraight } from '@/dev/world/sensor-scenarios'
-
-const WALKING_SPEED_MPS = 1.4
+import { WALKING_SPEED_MPS, walkStraight } from '@/dev/world/sensor-scenarios'
 
 /** Walks a route with bends and gentle hills until the returned function is called. */
 export function startWindingRoute(world: World): () => void {

@@ -14,7 +14,7 @@ export interface RawPixels {
 }
 
 /** Both fields show the whole of what the preview showed; `pixels` is stretched to a square. */
-export interface CapturedImage {
+interface CapturedImage {
   pixels: RawPixels
   jpegBytes: Uint8Array | null
 }

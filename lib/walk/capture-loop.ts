@@ -10,6 +10,8 @@ import type { PoseEstimator } from '@/lib/walk/pose-estimator'
 const ANALYSIS_INTERVAL_MS = 1000
 const LOW_BATTERY_ANALYSIS_INTERVAL_MS = 3000
 const CAPTURE_TIMEOUT_MS = 5000
+/** The first images after the camera starts can be underexposed and would read as darkness. */
+const WARM_UP_DURATION_MS = 1000
 /** After this many failed captures in a row the camera is reported as unavailable. */
 const MAX_FAILURE_COUNT = 2
 
@@ -36,6 +38,7 @@ export function startCaptureLoop(context: CaptureLoopContext): CaptureLoop {
   const { clock, camera, appState } = services
   let cancelTimer: CancelTimer | undefined
   let isCapturing = false
+  let isWarmingUp = true
   let isStopped = false
   let failureCount = 0
 
@@ -76,7 +79,7 @@ export function startCaptureLoop(context: CaptureLoopContext): CaptureLoop {
   }
 
   async function runCapture(): Promise<void> {
-    if (isCapturing || !canCapture()) return
+    if (isCapturing || isWarmingUp || !canCapture()) return
     isCapturing = true
     cancelTimer?.()
     const startMs = clock.getMonotonicMs()
@@ -85,7 +88,7 @@ export function startCaptureLoop(context: CaptureLoopContext): CaptureLoop {
       return false
     })
     isCapturing = false
-    if (isStopped) return
+    if (isStopped || isWarmingUp) return
     publishAvailability()
     // After an outage, several frames of the same spot would be useless.
     if (!hasSucceeded) schedule.trimBacklog(1)
@@ -98,8 +101,11 @@ export function startCaptureLoop(context: CaptureLoopContext): CaptureLoop {
   function handleAvailabilityChange(): void {
     publishAvailability()
     cancelTimer?.()
-    // The first images after the camera starts are underexposed and would read as darkness.
-    cancelTimer = clock.setTimeout(() => void runCapture(), ANALYSIS_INTERVAL_MS)
+    isWarmingUp = true
+    cancelTimer = clock.setTimeout(() => {
+      isWarmingUp = false
+      void runCapture()
+    }, WARM_UP_DURATION_MS)
   }
 
   const subscriptions = [

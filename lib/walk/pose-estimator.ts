@@ -1,13 +1,14 @@
 import type { WalkFrame } from '@/db/walk-frames'
+import { convertToAltitudeM } from '@/lib/detectors/altitude'
 import type { Coordinates, LocationFix } from '@/lib/device/location'
 import type { FeatureContext } from '@/lib/feature-context'
+import { MAX_WALK_ACCURACY_M } from '@/lib/walk/distance-gate'
 
-const MAX_ALTITUDE_FIX_ACCURACY_M = 50
 const MIN_MOVING_SPEED_MPS = 0.5
 const MAX_COURSE_AGE_MS = 3000
 const MAX_POSITION_AGE_MS = 30_000
 
-export type Pose = Pick<WalkFrame, 'altM' | 'headingDeg'> & { position: Coordinates | null }
+type Pose = Pick<WalkFrame, 'altM' | 'headingDeg'> & { position: Coordinates | null }
 
 export interface PoseEstimator {
   /** `hasAddedDistance` tells that the distance filter took `fix` as real movement. */
@@ -21,7 +22,8 @@ export function createPoseEstimator({ services, monitor }: FeatureContext): Pose
   let positionFix: LocationFix | null = null
   let course: { headingDeg: number; expiresAtMs: number } | null = null
   let gpsAltitudeM: number | null = null
-  let anchor: { altitudeM: number; pressureHpa: number } | null = null
+  /** GPS altitude minus pressure altitude, at the first fix that had both. */
+  let altitudeOffsetM: number | null = null
 
   /** A fix that added no distance may be jitter or a jump, so it replaces only a worse one. */
   function isBetterPosition(fix: LocationFix): boolean {
@@ -36,10 +38,10 @@ export function createPoseEstimator({ services, monitor }: FeatureContext): Pose
   }
 
   function updateAltitude({ altitudeM, accuracyM }: LocationFix): void {
-    if (altitudeM === null || accuracyM > MAX_ALTITUDE_FIX_ACCURACY_M) return
+    if (altitudeM === null || accuracyM > MAX_WALK_ACCURACY_M) return
     gpsAltitudeM = altitudeM
     const { pressureHpa } = monitor.getSnapshot()
-    if (pressureHpa !== null) anchor ??= { altitudeM, pressureHpa }
+    if (pressureHpa !== null) altitudeOffsetM ??= altitudeM - convertToAltitudeM(pressureHpa)
   }
 
   function getHeadingDeg(compassDeg: number | null): number | null {
@@ -49,8 +51,8 @@ export function createPoseEstimator({ services, monitor }: FeatureContext): Pose
   }
 
   function getAltitudeM(pressureHpa: number | null): number | null {
-    if (!anchor || pressureHpa === null) return gpsAltitudeM
-    return anchor.altitudeM + 44330 * (1 - (pressureHpa / anchor.pressureHpa) ** 0.1903)
+    if (altitudeOffsetM === null || pressureHpa === null) return gpsAltitudeM
+    return altitudeOffsetM + convertToAltitudeM(pressureHpa)
   }
 
   return {

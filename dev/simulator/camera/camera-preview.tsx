@@ -1,6 +1,6 @@
 import { paintScene, type Scene } from '@/dev/simulator/camera/scene-painter'
 import { useSimulator } from '@/dev/simulator/use-simulator'
-import { FRAME_FORMAT } from '@/lib/device/camera'
+import { SCENE_HEIGHT, SCENE_WIDTH } from '@/dev/world/street/shapes'
 import type { CameraPreviewProps } from '@/lib/device/views'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { shallow } from 'zustand/shallow'
@@ -36,8 +36,8 @@ function SceneCanvas(): ReactElement {
     <canvas
       ref={canvasRef}
       aria-hidden
-      width={FRAME_FORMAT.width}
-      height={FRAME_FORMAT.height}
+      width={Math.round(SCENE_WIDTH * devicePixelRatio)}
+      height={Math.round(SCENE_HEIGHT * devicePixelRatio)}
       className="absolute inset-0 size-full object-cover"
     />
   )

@@ -17,7 +17,7 @@ import { classifyHazards } from '@/lib/walk/hazard-classifier'
 import { prepareModelInput } from '@/lib/walk/pixels'
 
 /** How far a fast scenario may run ahead of an inference, as if the model were this slow. */
-const MAX_INFERENCE_DURATION_MS = 2500
+const MAX_INFERENCE_DURATION_MS = 3000
 
 export interface SimulatedCamera {
   services: Pick<Services, 'camera' | 'modelRunner' | 'frameStore'>

@@ -35,8 +35,11 @@ export const BUS_SHAPES: readonly Shape[] = [
   createEllipse(TYRE, [72, 414], [20, 28]),
   // Side, front and bumper
   { fill: '#9c2a1e', path: 'M190 118l146 76q6 3 6 12v158l-140 62Z' },
-  { fill: '#c53726', path: 'M24 158q0-26 24-28l136-13q24-1 24 24v286l-186-14Z' },
+  { fill: '#c53726', path: 'M24 158q0-26 24-28l136-13q24 8 24 24v286l-186-14Z' },
   { fill: '#2a2627', path: 'M21 400l187 12 134-54v8l-134 66-187-15Z' },
+  // Roof and waist trim. Without them the model's score falls to its threshold on some backdrops.
+  { fill: '#f4ece1', path: 'M27 144q5-13 21-14l136-13q6 0 10 3l143 74 3 6-134-66q-8-4-20-3Z' },
+  { fill: '#f4ece1', path: 'M23 349l185 10 134-41v3l-134 43-185-10Z' },
   // Front glazing, reflections and wipers
   { fill: GLASS, path: 'M33 164q0-15 14-16l66-5v64l-80 3ZM117 143l68-6q13 0 13 14v53l-81 3Z' },
   { fill: GLASS, path: 'M31 264h168v86q-86 6-168-8Z' },

@@ -27,6 +27,21 @@ describe('darkness', () => {
     expect(await app.readSessions()).toMatchObject([{ thumbnailPath: frames[1].imagePath }])
   })
 
+  test('the black images of a camera that is starting give no warning', async () => {
+    const app = await launchActiveWalk()
+    app.device.walk.camera.store.setState({ isReady: false })
+    await app.walkDistance(18.75)
+    await app.clock.advanceTime(1000)
+    app.setLensCovered(true)
+    app.device.walk.camera.store.setState({ isReady: true })
+    app.emitFix(1.25)
+    await app.clock.advanceTime(900)
+    app.setLensCovered(false)
+    await app.clock.advanceTime(1000)
+    expect(await app.readFrames()).toMatchObject([{ hazards: [] }])
+    expect(app.getSpokenTexts()).toEqual([])
+  })
+
   test('a dark frame waits for the first fix', async () => {
     const app = await launchWalkApp()
     await app.walk.startWalk()
