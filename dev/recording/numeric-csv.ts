@@ -13,10 +13,10 @@ export function parseNumericCsv(
   valueColumns: string[]
 ): number[][] {
   const columnNames = ['timestampMs', ...valueColumns]
-  const lines = Papa.parse<string[]>(text, { delimiter: ',' }).data
+  const lines = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n')).data
   const headerIndex = Math.max(0, lines.findIndex(hasContent))
-  const header = (lines.at(headerIndex) ?? []).map((cell) => cell.trim())
-  const cellIndexes = columnNames.map((name) => header.indexOf(name))
+  const header = (lines.at(headerIndex) ?? []).map((cell) => cell.trim().toLowerCase())
+  const cellIndexes = columnNames.map((name) => header.indexOf(name.toLowerCase()))
   const createError = (lineIndex: number, message: string): Error =>
     new Error(`${fileName}, line ${lineIndex + 1}: ${message}`)
 
@@ -30,15 +30,15 @@ export function parseNumericCsv(
       if (Number.isFinite(value)) return value
       if (columnIndex > 0 && /^(|nan|-?inf(inity)?)$/i.test(cell)) return NaN
       const quotedCell = JSON.stringify(cell.slice(0, 40))
-      throw createError(lineIndex, `${header[cellIndex]} must be a number, found ${quotedCell}`)
+      throw createError(
+        lineIndex,
+        `${columnNames[columnIndex]} must be a number, found ${quotedCell}`
+      )
     })
   }
 
-  if (columnNames.some((name) => header.filter((cell) => cell === name).length !== 1)) {
-    throw createError(
-      headerIndex,
-      `expected the comma-separated UTF-8 header ${columnNames.join()}`
-    )
+  if (cellIndexes.some((index) => index < 0 || header.lastIndexOf(header[index]) !== index)) {
+    throw createError(headerIndex, `expected the header ${columnNames.join()} in UTF-8`)
   }
   const rows: number[][] = []
   const unorderedLineIndexes: number[] = []

@@ -39,7 +39,7 @@ interface AltimeterOptions {
 }
 
 export function createAltimeter(
-  { services: { clock }, database, settings }: ModuleContext,
+  { services: { clock, background }, database, settings, permissions }: ModuleContext,
   { isStepping, onEvent }: AltimeterOptions
 ): Altimeter {
   const storedBaseline = createStoredValue(database, 'baseline', baselineSchema)
@@ -55,6 +55,11 @@ export function createAltimeter(
     }
     nextSaveCheckMs = nowMs + SAVE_CHECK_INTERVAL_MS
     return createFloorDetector(settings.store.getState().floorThresholdM, baseline.pressureHpa)
+  }
+
+  function canRunInBackground(): boolean {
+    if (background.mechanism === 'foregroundService') return true
+    return background.mechanism !== 'none' && permissions.hasPermission('locationWhenInUse')
   }
 
   function createBaseline(pressureHpa: number, setAt = clock.getEpochMs()): Baseline {
@@ -83,6 +88,8 @@ export function createAltimeter(
     },
     addSample(sample, nowMs) {
       const { floorThresholdM, floorOn, monitoring } = settings.store.getState()
+      // Where the app cannot run in the background, a long gap means that it was closed.
+      if (nowMs > nextSaveCheckMs + MINUTE_MS && !canRunInBackground()) detector = null
       detector ??= startDetector(sample, nowMs)
       detector.setThreshold(floorThresholdM)
       detector.setStepping(isStepping(nowMs))

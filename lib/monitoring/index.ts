@@ -62,7 +62,8 @@ export function createMonitor(context: MonitorContext): Monitor {
     getSnapshot,
     publishEvent,
     retainReadings: subscriptions.retainReadings,
-    takeSnapshot: () => subscriptions.runWithReadings(READING_NAMES, getSnapshot),
+    takeSnapshot: (readingNames = READING_NAMES) =>
+      subscriptions.runWithReadings(readingNames, getSnapshot),
     setReference: async (relAltM = 0) =>
       subscriptions.runWithReadings(['pressureHpa'], () => applyReference(relAltM)),
     setEventInterceptor: (interceptor) => void (interceptEvent = interceptor),

@@ -39,8 +39,8 @@ export interface Monitor extends RuntimeModule {
   store: ReadonlyStore<MonitorState>
   /** Current values, without the store's throttling. */
   getSnapshot(): SensorSnapshot
-  /** As `getSnapshot`, after a short one-off reading of any sensor that is not running. */
-  takeSnapshot(): Promise<SensorSnapshot>
+  /** As `getSnapshot`, after a short one-off reading of `readingNames`, by default all. */
+  takeSnapshot(readingNames?: readonly ReadingName[]): Promise<SensorSnapshot>
   /**
    * Keeps the sensors behind `readingNames` running until the returned function is called, also
    * while monitoring is off. It does not switch detectors on.

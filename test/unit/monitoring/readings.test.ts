@@ -40,6 +40,8 @@ describe('subscriptions', () => {
       headingDeg: 48,
     })
     expect(await clock.advanceUntilSettled(monitor.setReference(), 1500)).toBe(false)
+    const headingSnapshot = monitor.takeSnapshot(['headingDeg'])
+    expect((await clock.advanceUntilSettled(headingSnapshot, 200)).headingDeg).toBe(48)
   })
 
   test('stopping settles a one-off reading and leaves no timer or subscription', async () => {

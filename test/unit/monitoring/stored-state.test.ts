@@ -19,6 +19,15 @@ async function pauseMonitoring(app: App, durationMs: number) {
   return app
 }
 
+/** iOS suspends an app that has no location updates running. */
+async function suspendApp(app: App, durationMs: number) {
+  app.device.permissions.store.setState({ locationWhenInUse: 'blocked' })
+  app.device.system.cycleForeground()
+  await app.clock.waitForPendingWork()
+  app.clock.advanceTimeSync(durationMs)
+  return app
+}
+
 function emitCounter({ device }: App, stepCount: number, counterId = 'first boot') {
   device.sensors.emitSample('steps', { kind: 'counter', stepCount, counterId })
 }
@@ -27,6 +36,7 @@ describe('the baseline', () => {
   describe.each([
     ['the app closed', relaunchAfter],
     ['monitoring off', pauseMonitoring],
+    ['the app suspended', suspendApp],
   ])('with %s', (_name, interruptMonitoring) => {
     test.each([
       { durationMs: 3 * HOUR_MS - MINUTE_MS, isKept: true },

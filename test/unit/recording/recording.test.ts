@@ -58,8 +58,8 @@ describe('parsing', () => {
   })
 
   test.each([
-    ['', 'barometer.csv, line 1: expected the comma-separated'],
-    ['timestampMs;pressureHpa\n0;1000,5', 'barometer.csv, line 1: expected the comma-separated'],
+    ['', 'barometer.csv, line 1: expected the header timestampMs,pressureHpa'],
+    ['timestampMs;pressureHpa\n0;1000,5', 'line 2: pressureHpa must be a number, found "1000,5"'],
     ['timestampMs,pressureHpa\n\n0,1000,5', 'barometer.csv, line 3: expected 2 cells, found 3'],
     ['timestampMs,pressureHpa\n0,1000 hPa', 'line 2: pressureHpa must be a number'],
     ['timestampMs,pressureHpa\n,1000', 'line 2: timestampMs must be a number'],
