@@ -10,7 +10,10 @@ import type { ComponentProps, ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 
-/** Stands in for the app's page in the system settings. The app is in the background meanwhile. */
+/**
+ * Stands in for the app's page in the system settings. The app is in the background meanwhile, so
+ * this also covers the lock screen.
+ */
 export function SystemSettings(): ReactElement {
   const { device } = useSimulator()
   const statuses = useStore(device.permissions.store)
@@ -19,7 +22,7 @@ export function SystemSettings(): ReactElement {
       role="dialog"
       aria-label="System settings"
       aria-modal
-      className="absolute inset-0 top-8 rounded-t-3xl bg-muted pt-2 md:top-10">
+      className="absolute inset-0 z-10 bg-muted pt-8">
       <ScreenHeader
         title="System settings"
         subtitle="Simulated. Go back to return to Clamour."
