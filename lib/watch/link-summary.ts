@@ -37,7 +37,7 @@ export function summarizeLink(link: WatchLink, isSupported: boolean): LinkSummar
   if (link.isWorn === null) {
     return {
       title: link.isReachable ? 'Waiting for your watch' : 'Watch out of reach',
-      message: 'Your phone has taken over. Open Clamour on your watch to hand back.',
+      message: 'Your phone has taken over. Open Clamour on your watch to hear Pearl there again.',
     }
   }
   if (!link.isWorn) {

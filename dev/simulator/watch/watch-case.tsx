@@ -26,11 +26,13 @@ export function WatchCase({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="items-center">
       <View className="-mb-1 h-10 w-[116px] rounded-t-[20px] bg-success" />
-      <div ref={caseRef} className="relative z-10 flex rounded-[48px] bg-[#0C0A09] p-2">
-        <View className="absolute -right-1 top-14 h-9 w-1.5 rounded-r bg-[#0C0A09]" />
+      <div
+        ref={caseRef}
+        className="relative z-10 flex rounded-[48px] border-2 border-[#4A423D] bg-[#0C0A09] p-1.5">
+        <View className="absolute -right-1.5 top-14 h-9 w-1.5 rounded-r bg-[#4A423D]" />
         <ThemeRoot
           scheme="dark"
-          className="h-[220px] w-[176px] overflow-hidden rounded-[40px] bg-black">
+          className="h-[244px] w-[176px] overflow-hidden rounded-[40px] bg-black">
           {children}
         </ThemeRoot>
       </div>
