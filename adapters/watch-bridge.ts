@@ -2,7 +2,7 @@ import type { WatchBridge, WatchConnection } from '@/lib/device/watch'
 import { createEmitter } from '@/lib/utils/emitter'
 import { Platform } from 'react-native'
 
-export type WatchConnectivityLibrary = Pick<
+type WatchConnectivityLibrary = Pick<
   typeof import('react-native-watch-connectivity'),
   | 'getIsPaired'
   | 'getIsWatchAppInstalled'
@@ -31,7 +31,7 @@ export function createDeviceWatchBridge(): WatchBridge {
  * A message travels as `{payload: <JSON text>}`. WatchConnectivity accepts only property lists, and
  * the library claims the top-level key `id`.
  */
-export function createWatchBridge(library: WatchConnectivityLibrary): WatchBridge {
+function createWatchBridge(library: WatchConnectivityLibrary): WatchBridge {
   const { watchEvents } = library
   const connections = createEmitter<WatchConnection>()
 

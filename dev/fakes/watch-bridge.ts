@@ -12,7 +12,7 @@ interface FakeLinkState extends WatchConnection {
 }
 
 /** The watch's end of the link. */
-export interface WatchEndpoint {
+interface WatchEndpoint {
   isReachable(): boolean
   sendMessage(payload: unknown): void
   subscribeToMessages(listener: (payload: unknown) => void): Unsubscribe

@@ -7,7 +7,7 @@ import {
   type WatchRemark,
 } from '@/lib/watch/protocol'
 
-export type SpeechOutcomeListener = (unspokenReason: WatchRemark['unspokenReason']) => void
+type SpeechOutcomeListener = (unspokenReason: WatchRemark['unspokenReason']) => void
 
 /** Everything that the watch's session needs from its hardware. */
 export interface WatchPlatform {
