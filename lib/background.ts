@@ -14,7 +14,7 @@ const SERVICE_TIMEOUT_MS = 5000
 /** Timers pause while the device sleeps, so the end of a snooze is polled rather than awaited. */
 const SNOOZE_POLL_INTERVAL_MS = 15_000
 
-export interface BackgroundState {
+interface BackgroundState {
   /** Why monitoring works only while the app is open; null when it also works locked, or is off. */
   limitation: 'locationPermission' | 'locationDisabled' | 'serviceFailed' | 'unsupported' | null
 }
