@@ -71,8 +71,11 @@ export function createReplies(context: RepliesContext): Replies {
     const thinkingState: RepliesState = { phase: 'thinking', questionText }
     store.setState(thinkingState, true)
     const draft = await createDraft({ ...context, weather, clock: scope.clock })
-    if (!scope.isCancelled()) latestReplyId = (await remarks.publishRemark(draft)).id
+    if (scope.isCancelled()) return
+    // The remark is on display before it is written, so thinking ends without waiting for storage.
+    const publication = remarks.publishRemark(draft)
     if (store.getState() === thinkingState) store.setState(IDLE_STATE)
+    latestReplyId = (await publication).id
   }
 
   async function answerQuestion({ input, text }: QuestionDraft): Promise<QuestionTextError | null> {
