@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 const LATENCY_MS = { available: 600, slow: 8000 }
 const MAX_RECORDED_PROMPT_COUNT = 50
 
-export type ReplyEngineCondition = 'unavailable' | 'available' | 'slow' | 'throwing'
+type ReplyEngineCondition = 'unavailable' | 'available' | 'slow' | 'throwing'
 
 interface FakeReplyEngineState {
   condition: ReplyEngineCondition

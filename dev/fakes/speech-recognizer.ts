@@ -9,7 +9,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 const WORD_DURATION_MS = 280
 const END_OF_SPEECH_DELAY_MS = 700
 
-export type RecognizerCondition = RecognizerAvailability | 'failing'
+type RecognizerCondition = RecognizerAvailability | 'failing'
 
 interface FakeRecognizerState {
   /** A `failing` recognizer reports `available` and ends every session with an error. */

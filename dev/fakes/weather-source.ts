@@ -7,7 +7,7 @@ const LATENCY_MS = 300
 const MAX_RECORDED_REQUEST_COUNT = 500
 const MALFORMED_REPORT = { condition: undefined, tempC: NaN } as unknown as WeatherReport
 
-export type WeatherSourceCondition = 'working' | 'hanging' | 'failing' | 'malformed'
+type WeatherSourceCondition = 'working' | 'hanging' | 'failing' | 'malformed'
 
 interface FakeWeatherState {
   condition: WeatherSourceCondition

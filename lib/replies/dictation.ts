@@ -14,7 +14,7 @@ export type DictationPermission = (typeof REQUIRED_PERMISSIONS)[number]
 export type DictationError =
   DictationPermission | 'unsupported' | 'modelMissing' | 'failed' | 'cancelled'
 
-export interface DictationResult {
+interface DictationResult {
   /** After an error, whatever was recognised before it. */
   transcript: string
   error: DictationError | null

@@ -12,13 +12,13 @@ import { createWeather } from '@/lib/weather'
 import { createStore } from 'zustand/vanilla'
 
 /** Describes the latest request. An earlier one that is still pending is answered all the same. */
-export interface RepliesState {
+interface RepliesState {
   phase: 'idle' | 'listening' | 'thinking'
   /** The live transcript while listening and the question while thinking; otherwise ''. */
   questionText: string
 }
 
-export interface VoiceQuestionResult {
+interface VoiceQuestionResult {
   transcript: string
   error: DictationError | QuestionTextError | null
 }
