@@ -47,8 +47,8 @@ async function readSensors(
   const readingNames = topics.filter(isSensorTopic).map((topic) => SENSOR_TOPICS[topic].readingName)
   const statuses = readingNames.map((name) => snapshot.statuses[name])
   if (!statuses.includes('off') && !statuses.includes('waiting')) return snapshot
-  return awaitWithTimeout(clock, monitor.takeSnapshot(), SNAPSHOT_TIMEOUT_MS).catch(() =>
-    monitor.getSnapshot()
+  return awaitWithTimeout(clock, monitor.takeSnapshot(readingNames), SNAPSHOT_TIMEOUT_MS).catch(
+    () => monitor.getSnapshot()
   )
 }
 
