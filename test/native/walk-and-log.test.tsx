@@ -15,6 +15,8 @@ beforeEach(async () => {
 async function openScreen(path: string, seedStatements = '') {
   const app = await launchRuntime(device)
   await app.runtime.database.write([], (sql) => sql.execAsync(seedStatements))
+  // A toast animates on real timers, outside `act`, so notices are collected instead of shown.
+  app.runtime.notices.showNotice = (notice) => void app.notices.push(notice)
   const { advanceTime } = await renderApp(app, path)
 
   /** Three rounds: a command or navigation, the screen's query, then the image URI queries. */
