@@ -3,7 +3,9 @@ import type { ModelOutput } from '@/lib/device/camera'
 import type { HazardAnalysis, HazardBox } from '@/lib/walk/types'
 
 const PERSON_CLASS_ID = 0
-const MIN_SCORE = 0.3
+const MIN_PERSON_SCORE = 0.25
+/** Higher, because a weak detection of any of the model's 80 classes could be a false one. */
+const MIN_LARGE_OBJECT_SCORE = 0.35
 const MIN_PERSON_HEIGHT_FRACTION = 0.15
 const LARGE_OBJECT_AREA_FRACTION = 0.35
 const DARK_LUMINANCE = 0.15
@@ -29,13 +31,14 @@ function decodeHazardBoxes([
 ]: ModelOutput): HazardBox[] {
   const boxes: HazardBox[] = []
   for (let index = 0; index < detectionCount; index++) {
-    if (scores[index] < MIN_SCORE) continue
+    if (scores[index] < MIN_PERSON_SCORE) continue
     const [y, x, yMax, xMax] = corners.subarray(4 * index, 4 * index + 4).map(clampToFrame)
     const bounds = { x, y, width: xMax - x, height: yMax - y }
     if (classIds[index] === PERSON_CLASS_ID && bounds.height >= MIN_PERSON_HEIGHT_FRACTION) {
       boxes.push({ hazard: 'person', ...bounds })
     }
-    if (bounds.width * bounds.height > LARGE_OBJECT_AREA_FRACTION) {
+    const isLarge = bounds.width * bounds.height > LARGE_OBJECT_AREA_FRACTION
+    if (isLarge && scores[index] >= MIN_LARGE_OBJECT_SCORE) {
       boxes.push({ hazard: 'largeObject', ...bounds })
     }
   }

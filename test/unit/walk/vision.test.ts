@@ -50,7 +50,8 @@ describe('hazard thresholds', () => {
   test.each([
     ['a person at 16% of the height', 0, 0.9, [0, 0, 0.16, 0.1], ['person']],
     ['a person at 14% of the height', 0, 0.9, [0, 0, 0.14, 0.1], []],
-    ['a low score', 0, 0.29, [0, 0, 1, 1], []],
+    ['a score too low for either kind', 0, 0.24, [0, 0, 1, 1], []],
+    ['a score too low for a large object', 0, 0.34, [0, 0, 1, 1], ['person']],
     ['a box of 36%', 2, 0.9, [0, 0, 0.36, 1], ['largeObject']],
     ['a box of 35%', 2, 0.9, [0, 0, 0.35, 1], []],
     ['a box that is large only outside the frame', 2, 0.9, [-0.5, -0.5, 0.3, 1.5], []],
