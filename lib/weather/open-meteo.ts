@@ -53,6 +53,8 @@ export function createOpenMeteoSource(
       const response = await axios
         .get<unknown>(forecastUrl, {
           params: { latitude: lat2, longitude: lon2, current: 'temperature_2m,weather_code' },
+          // Keeps the URL, and so the coordinates, out of Android's HTTP disk cache.
+          headers: { 'Cache-Control': 'no-store' },
           signal: abortController.signal,
           validateStatus: (status) => status === 200,
           // React Native stores and sends cookies by default.

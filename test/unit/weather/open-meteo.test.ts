@@ -47,9 +47,11 @@ test('sends the coordinates and nothing else', async () => {
   expect(`${request.method} ${request.url}`).toBe(
     'GET /v1/forecast?latitude=51.51&longitude=-0.17&current=temperature_2m,weather_code'
   )
+  expect(request.headers['cache-control']).toBe('no-store')
   expect(Object.keys(request.headers).sort()).toEqual([
     'accept',
     'accept-encoding',
+    'cache-control',
     'connection',
     'host',
     'user-agent',
