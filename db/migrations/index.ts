@@ -1,10 +1,8 @@
-import { CORE_SCHEMA } from '@/db/migrations/v1-core'
-import { PLACES_SCHEMA } from '@/db/migrations/v1-places'
-import { WALKS_SCHEMA } from '@/db/migrations/v1-walks'
+import { VERSION_1_MIGRATION } from '@/db/migrations/version-1'
 import { getFirstRow, runInTransaction, type SqlConnection } from '@/db/sql'
 
 /** Entry N upgrades format version N to N + 1. A released entry never changes. */
-const MIGRATIONS: readonly string[] = [CORE_SCHEMA + PLACES_SCHEMA + WALKS_SCHEMA]
+const MIGRATIONS: readonly string[] = [VERSION_1_MIGRATION]
 
 export class UnsupportedFormatVersionError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {
