@@ -4,7 +4,7 @@ const typescriptEslint = require('typescript-eslint')
 
 const DEVICE_LIBRARIES = {
   regex:
-    '^(expo-(asset|battery|camera|constants|crypto|file-system|haptics|image-manipulator|keep-awake|location|network|notifications|sensors|speech|speech-recognition|sqlite|task-manager)|react-native-(fast-tflite|nitro-image|nitro-modules|watch-connectivity)|@react-native-ai/apple|@react-native-community/datetimepicker)($|/)',
+    '^(expo-(asset|battery|camera|constants|crypto|file-system|haptics|image-manipulator|keep-awake|location|network|notifications|sensors|speech|speech-recognition|sqlite|task-manager)|react-native-(fast-tflite|nitro-image|nitro-modules|watch-connectivity)|@react-native-community/datetimepicker)($|/)',
   message: 'Only adapters/ may import a device library.',
 }
 const UI_LIBRARIES = {
