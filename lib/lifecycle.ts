@@ -6,7 +6,7 @@ import * as v from 'valibot'
 import { createStore } from 'zustand/vanilla'
 
 const CACHE_TIMEOUT_MS = 5000
-const OPEN_TIMEOUT_MS = 20_000
+export const OPEN_TIMEOUT_MS = 20_000
 
 export interface LifecycleState {
   status: 'stopped' | 'starting' | 'ready' | 'erasing' | 'failed'

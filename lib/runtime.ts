@@ -2,7 +2,7 @@ import { createDatabase, type Database } from '@/db/client'
 import { createBackgroundMonitoring, type BackgroundMonitoring } from '@/lib/background'
 import type { LocationFix } from '@/lib/device/location'
 import type { FeatureContext } from '@/lib/feature-context'
-import { createLifecycle, type Lifecycle } from '@/lib/lifecycle'
+import { createLifecycle, OPEN_TIMEOUT_MS, type Lifecycle } from '@/lib/lifecycle'
 import { createLocationTracker } from '@/lib/location'
 import type { LocationTracker } from '@/lib/location/types'
 import type { ModuleContext } from '@/lib/module'
@@ -18,6 +18,7 @@ import { createSpeechQueue, type SpeechQueue } from '@/lib/remarks/speech-queue'
 import { createReplies, type Replies } from '@/lib/replies'
 import type { Services } from '@/lib/services'
 import { createSettings } from '@/lib/settings'
+import { awaitWithTimeout } from '@/lib/utils/timeout'
 import { createWalkRecorder } from '@/lib/walk'
 import type { WalkRecorder } from '@/lib/walk/types'
 import { createWatchLink, type WatchLinkModule } from '@/lib/watch'
@@ -43,7 +44,10 @@ export interface Runtime extends ModuleContext {
 
 /** Wires the modules together. Nothing runs until `lifecycle.startRuntime()`. */
 export function createRuntime(services: Services): Runtime {
-  const database = createDatabase(services.openDatabase)
+  // An open that never settles would block the client's queue, and with it every retry.
+  const database = createDatabase(() =>
+    awaitWithTimeout(services.clock, services.openDatabase(), OPEN_TIMEOUT_MS)
+  )
   const notices = createNotices()
   const settings = createSettings(database, notices)
   const permissions = createPermissions(services)

@@ -26,3 +26,13 @@ test('a database that never opens fails the start instead of holding the splash 
     error: { name: 'TimeoutError' },
   })
 })
+
+test('a retry opens the database after the first attempt has hung', async () => {
+  const device = await createNodeDevice()
+  device.services.openDatabase = () => new Promise(() => {})
+  const { runtime, clock } = await launchRuntime(device)
+
+  device.services.openDatabase = device.database.openConnection
+  await clock.advanceUntilSettled(runtime.lifecycle.startRuntime())
+  expect(runtime.lifecycle.store.getState().status).toBe('ready')
+})
