@@ -5,6 +5,8 @@ export interface VirtualClock extends Clock {
   advanceTime(durationMs: number): Promise<void>
   /** Runs the timers due in the next `durationMs` without waiting, as real time does. */
   advanceTimeSync(durationMs: number): void
+  /** Advances without running timers, as a sleeping device does. Overdue timers then run late. */
+  skipTime(durationMs: number): void
   /** Advances timer by timer until `promise` settles. Throws if that takes over `limitMs`. */
   advanceUntilSettled<Result>(promise: Promise<Result>, limitMs?: number): Promise<Result>
   /** Resolves after `durationMs` of virtual time. It does not advance the clock. */
@@ -46,7 +48,7 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
       return false
     }
     const [timer] = timers.splice(0, 1)
-    monotonicMs = timer.dueMs
+    monotonicMs = Math.max(monotonicMs, timer.dueMs)
     timer.callback()
     return true
   }
@@ -76,6 +78,7 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
     getUtcOffsetMinutes: (epochMs) =>
       fixedUtcOffsetMinutes ?? -new Date(epochMs).getTimezoneOffset(),
     getTimerCount: () => timers.length,
+    skipTime: (durationMs) => void (monotonicMs += durationMs),
     setEpochMs: (epochMs) => void (epochOffsetMs = epochMs - monotonicMs),
     setUtcOffsetMinutes: (utcOffsetMinutes) => void (fixedUtcOffsetMinutes = utcOffsetMinutes),
     waitForDuration: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),

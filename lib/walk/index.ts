@@ -6,11 +6,12 @@ import {
   type WalkSession,
 } from '@/db/walk-sessions'
 import type { SqlTask } from '@/db/client'
+import type { Clock } from '@/lib/device/clock'
 import type { FeatureContext } from '@/lib/feature-context'
 import type { Notice } from '@/lib/notices'
+import { createCancellationScope } from '@/lib/utils/cancellation-scope'
 import { createMutex } from '@/lib/utils/mutex'
 import type { WalkContext } from '@/lib/walk/context'
-import { createExpirableClock } from '@/lib/walk/expirable-clock'
 import { createFrameStorage } from '@/lib/walk/frame-storage'
 import { createImageAnalyzer } from '@/lib/walk/image-analyzer'
 import { getStartBlocker, refreshDeviceStatus } from '@/lib/walk/preconditions'
@@ -44,26 +45,31 @@ const SAVE_FAILURE_NOTICE: Notice = {
 export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder {
   const { services, database, notices, settings } = featureContext
   const store = createStore(() => INITIAL_STATE)
-  const clock = createExpirableClock(services.clock)
+  /** Replaced by each `start`, so that work begun before a `stop` stays cancelled. */
+  let activeScope = createCancellationScope(services.clock)
+  const clock: Clock = {
+    ...services.clock,
+    setTimeout: (callback, delayMs) => activeScope.clock.setTimeout(callback, delayMs),
+  }
   const context: WalkContext = { ...featureContext, store, services: { ...services, clock } }
   const analyzer = createImageAnalyzer(context)
   const frameStorage = createFrameStorage(context)
   const runExclusive = createMutex()
   let recording: Recording | null = null
-  /** Replaced by each `start`, so that work begun before a `stop` stays cancelled. */
-  let currentRun = { isStopped: true }
+  // No walk can begin before the first `start`.
+  activeScope.cancelScope()
 
   /** `openSession` marks a session as recording, or resolves to null if there is none to open. */
   function beginRecording(
     openSession: SqlTask<InitialSession | null>
   ): Promise<WalkStartFailure | null> {
-    const run = currentRun
+    const scope = activeScope
     return runExclusive(async () => {
-      if (!run.isStopped) await refreshDeviceStatus(context)
-      const blocker = run.isStopped ? 'writeFailed' : getStartBlocker(context)
+      if (!scope.isCancelled()) await refreshDeviceStatus(context)
+      const blocker = scope.isCancelled() ? 'writeFailed' : getStartBlocker(context)
       if (blocker) return blocker
       const session = await database.write(['walk_sessions'], openSession).catch(() => null)
-      if (!session || run.isStopped) return 'writeFailed'
+      if (!session || scope.isCancelled()) return 'writeFailed'
       const onCheckpoint = (): void => void stopIfStorageLow()
       recording = createRecording({ ...context, analyzer, frameStorage, onCheckpoint }, session)
       recording.resumeRecording()
@@ -81,14 +87,14 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
   }
 
   /** Keeps retrying after a failure, so that the log does not show an ended walk as recording. */
-  async function finalizeSession(session: WalkSession, run = currentRun): Promise<boolean> {
-    if (run.isStopped) return false
+  async function finalizeSession(session: WalkSession, scope = activeScope): Promise<boolean> {
+    if (scope.isCancelled()) return false
     try {
       await database.write(['walk_sessions'], (sql) => updateWalkSession(sql, session))
       return true
     } catch {
-      const retryWrite = (): void => void finalizeSession(session, run)
-      if (!run.isStopped) clock.setTimeout(retryWrite, WRITE_RETRY_INTERVAL_MS)
+      const retryWrite = (): void => void finalizeSession(session, scope)
+      if (!scope.isCancelled()) clock.setTimeout(retryWrite, WRITE_RETRY_INTERVAL_MS)
       return false
     }
   }
@@ -137,19 +143,18 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
       if (hadRow) await frameStorage.deleteSessionImages(sessionId)
     },
     async start() {
-      const run = { isStopped: false }
-      currentRun = run
+      const scope = createCancellationScope(services.clock)
+      activeScope = scope
       for (const session of await database.read(listWalkSummaries)) {
         if (session.state === 'recording')
           await finalizeSession({ ...session, state: 'interrupted' })
       }
       // The launch does not wait for this, and the next launch repeats it after a failure.
-      frameStorage.deleteOrphanedImages(() => run.isStopped).catch(() => undefined)
+      frameStorage.deleteOrphanedImages(scope.isCancelled).catch(() => undefined)
     },
     async stop() {
       const finalWrite = endRecording('interrupted')
-      currentRun.isStopped = true
-      clock.expireTimers()
+      activeScope.cancelScope()
       await finalWrite
     },
     eraseExternalData: frameStorage.deleteAllImages,
