@@ -6,10 +6,12 @@ import {
   type WalkSession,
 } from '@/db/walk-sessions'
 import type { ModuleContext } from '@/lib/module'
+import type { Services } from '@/lib/services'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
 
 const FILE_TIMEOUT_MS = 5000
 const DIRECTORY_TIMEOUT_MS = 30_000
+const DELETION_RETRY_INTERVAL_MS = 60_000
 const ROOT_PATH = ''
 const WALK_TABLES = ['walk_sessions', 'walk_frames'] as const
 
@@ -27,10 +29,12 @@ export interface FrameStorage {
    * write fails or `getSession` returns null because the recording has ended.
    */
   saveFrame(draft: FrameDraft, getSession: () => WalkSession | null): Promise<void>
-  /** Resolves to whether the session existed. */
-  deleteSessionRows(sessionId: string): Promise<boolean>
-  deleteSessionImages(sessionId: string): Promise<void>
-  deleteAllImages(): Promise<void>
+  deleteSessionRows(sessionId: string): Promise<void>
+  /**
+   * Does nothing unless `deleteSessionRows` has deleted the session. After a rejection it keeps
+   * retrying, because the log no longer lists the walk and the user cannot.
+   */
+  deleteSessionImages(sessionId: string, isCancelled: () => boolean): Promise<void>
   deleteOrphanedImages(isCancelled: () => boolean): Promise<void>
 }
 
@@ -38,15 +42,22 @@ export function createFrameStorage({ services, database }: ModuleContext): Frame
   const { clock, frameStore, system } = services
   /** A file in one of these directories may be waiting for its row. */
   const writtenSessionIds = new Set<string>()
+  /** The rows of these sessions are deleted, and their images are not yet. */
+  const deletedSessionIds = new Set<string>()
 
   const awaitOperation = <Result>(operation: Promise<Result>): Promise<Result> =>
     awaitWithTimeout(clock, operation, DIRECTORY_TIMEOUT_MS)
 
-  async function deleteWithCachedCopies(path: string): Promise<void> {
+  async function deleteSessionImages(sessionId: string, isCancelled: () => boolean): Promise<void> {
+    if (!deletedSessionIds.has(sessionId)) return
     try {
-      await awaitOperation(frameStore.deletePath(path))
-    } finally {
-      await awaitOperation(frameStore.clearCaches())
+      await deleteWithCachedCopies(services, sessionId)
+      deletedSessionIds.delete(sessionId)
+    } catch (error) {
+      clock.setTimeout(() => {
+        if (!isCancelled()) deleteSessionImages(sessionId, isCancelled).catch(() => undefined)
+      }, DELETION_RETRY_INTERVAL_MS)
+      throw error
     }
   }
 
@@ -78,10 +89,11 @@ export function createFrameStorage({ services, database }: ModuleContext): Frame
         throw error
       }
     },
-    deleteSessionRows: (sessionId) =>
-      database.erase(WALK_TABLES, (sql) => deleteWalkSession(sql, sessionId)),
-    deleteSessionImages: deleteWithCachedCopies,
-    deleteAllImages: () => deleteWithCachedCopies(ROOT_PATH),
+    async deleteSessionRows(sessionId) {
+      const hadRow = await database.erase(WALK_TABLES, (sql) => deleteWalkSession(sql, sessionId))
+      if (hadRow) deletedSessionIds.add(sessionId)
+    },
+    deleteSessionImages,
     async deleteOrphanedImages(isCancelled) {
       const sessionIds = await awaitOperation(frameStore.listDirectory(ROOT_PATH))
       const summaries = await database.read(listWalkSummaries)
@@ -94,5 +106,20 @@ export function createFrameStorage({ services, database }: ModuleContext): Frame
       }
       if (!isCancelled()) await awaitOperation(frameStore.clearCaches())
     },
+  }
+}
+
+export function deleteAllImages(services: Services): Promise<void> {
+  return deleteWithCachedCopies(services, ROOT_PATH)
+}
+
+async function deleteWithCachedCopies(
+  { clock, frameStore }: Services,
+  path: string
+): Promise<void> {
+  try {
+    await awaitWithTimeout(clock, frameStore.deletePath(path), DIRECTORY_TIMEOUT_MS)
+  } finally {
+    await awaitWithTimeout(clock, frameStore.clearCaches(), DIRECTORY_TIMEOUT_MS)
   }
 }

@@ -12,7 +12,7 @@ import type { Notice } from '@/lib/notices'
 import { createCancellationScope } from '@/lib/utils/cancellation-scope'
 import { createMutex } from '@/lib/utils/mutex'
 import type { WalkContext } from '@/lib/walk/context'
-import { createFrameStorage } from '@/lib/walk/frame-storage'
+import { createFrameStorage, deleteAllImages } from '@/lib/walk/frame-storage'
 import { createImageAnalyzer } from '@/lib/walk/image-analyzer'
 import { getStartBlocker, refreshDeviceStatus } from '@/lib/walk/preconditions'
 import { createRecording, type InitialSession, type Recording } from '@/lib/walk/recording'
@@ -136,11 +136,11 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
     resumeWalk: () => recording?.resumeRecording(),
     stopWalk: () => runExclusive(() => endRecording('saved')),
     async deleteWalk(sessionId) {
-      const hadRow = await runExclusive(async () => {
+      await runExclusive(async () => {
         if (recording?.sessionId === sessionId) await endRecording('saved')
-        return frameStorage.deleteSessionRows(sessionId)
+        await frameStorage.deleteSessionRows(sessionId)
       })
-      if (hadRow) await frameStorage.deleteSessionImages(sessionId)
+      await frameStorage.deleteSessionImages(sessionId, activeScope.isCancelled)
     },
     async start() {
       const scope = createCancellationScope(services.clock)
@@ -157,6 +157,7 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
       activeScope.cancelScope()
       await finalWrite
     },
-    eraseExternalData: frameStorage.deleteAllImages,
+    // Runs while the module is stopped, when every timeout on `clock` expires at once.
+    eraseExternalData: () => deleteAllImages(services),
   }
 }

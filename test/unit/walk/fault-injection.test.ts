@@ -173,3 +173,18 @@ test('a slow cleanup at launch keeps the frames of a walk that is resumed meanwh
   await app.clock.advanceTime(2000)
   expect((await expectConsistentStorage(app)).length).toBeGreaterThan(2)
 })
+
+test.each(['retry timer', 'second call'])(
+  'a %s completes a failed image deletion',
+  async (trigger) => {
+    const app = await launchBeforeThirdFrame()
+    interceptSteps(app, 'frameStore.deletePath', rejectCall)
+    await expect(app.walk.deleteWalk(app.sessionId)).rejects.toThrow('injected failure')
+    expect(app.listFiles()).toHaveLength(2)
+
+    await (trigger === 'retry timer'
+      ? app.clock.advanceTime(60_000)
+      : app.walk.deleteWalk(app.sessionId))
+    expect(app.listFiles()).toEqual([])
+  }
+)
