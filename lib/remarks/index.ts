@@ -21,7 +21,7 @@ export type RemarkDraft = Pick<Remark, 'kind' | 'text'> &
 
 export type LatestRemark = Omit<LoggedRemark, 'sequence'>
 
-export interface RemarksState {
+interface RemarksState {
   /** The newest remark of this launch, even if it could not be stored. */
   latestRemark: LatestRemark | null
   hasWriteFailure: boolean

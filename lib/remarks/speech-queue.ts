@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla'
 
 export const MAX_PENDING_COUNT = 3
 
-export interface SpeechRequest {
+interface SpeechRequest {
   id: string
   text: string
   /** Plays ahead of pending requests that lack priority. */
@@ -16,7 +16,7 @@ export interface SpeechRequest {
   onOutcome?(unspokenReason: UnspokenReason | null): void
 }
 
-export interface SpeechState {
+interface SpeechState {
   /** The request that is audible now. */
   activeRequest: Pick<SpeechRequest, 'id' | 'text'> | null
   pendingCount: number
@@ -78,7 +78,8 @@ export function createSpeechQueue({ services, settings, notices }: ModuleContext
     notices.showNotice({
       severity: 'warning',
       title: 'Pearl couldn’t speak',
-      message: 'Her remarks are still in the log. Check your phone’s voice settings.',
+      message:
+        'Her remarks are still in the log. If you’re not on a call, check your phone’s voice settings.',
     })
   }
 
