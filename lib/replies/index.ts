@@ -7,6 +7,7 @@ import { startDictation, type Dictation, type DictationError } from '@/lib/repli
 import { createAnswerDraft, createStatusDraft, type QuestionDraft } from '@/lib/replies/drafts'
 import type { ObservationContext } from '@/lib/replies/observations'
 import { validateQuestionText, type QuestionTextError } from '@/lib/replies/question-text'
+import { createSpeechPriority } from '@/lib/replies/speech-priority'
 import { createCancellationScope, type CancellationScope } from '@/lib/utils/cancellation-scope'
 import { createWeather } from '@/lib/weather'
 import { createStore } from 'zustand/vanilla'
@@ -40,25 +41,20 @@ interface RepliesContext extends FeatureContext {
   speech: SpeechQueue
 }
 
+/** From a request to the start of its reply. */
+const MAX_SPEECH_DELAY_MS = 5000
 const IDLE_STATE: RepliesState = { phase: 'idle', questionText: '' }
 
 export function createReplies(context: RepliesContext): Replies {
   const { services, remarks, speech } = context
   const store = createStore(() => IDLE_STATE)
   const weather = createWeather(context)
+  const speechPriority = createSpeechPriority(speech, remarks)
   let activeScope: CancellationScope | null = null
   let activeDictation: Dictation | null = null
   let pendingStatus: Promise<void> | null = null
-  let latestReplyId: string | null = null
 
   const cancelListening = (): void => activeDictation?.cancelDictation()
-
-  /** The previous reply can take longer to speak than the new one may wait. */
-  function interruptPreviousReply(): void {
-    if (speech.store.getState().activeRequest?.id !== latestReplyId) return
-    const resumeSpeech = speech.suspendSpeech()
-    resumeSpeech()
-  }
 
   async function publishReply(
     questionText: string,
@@ -67,15 +63,20 @@ export function createReplies(context: RepliesContext): Replies {
     const scope = activeScope
     if (!scope) return
     cancelListening()
-    interruptPreviousReply()
+    speechPriority.interruptPreviousReply()
+    const deadlineMs = scope.clock.getMonotonicMs() + MAX_SPEECH_DELAY_MS
     const thinkingState: RepliesState = { phase: 'thinking', questionText }
     store.setState(thinkingState, true)
     const draft = await createDraft({ ...context, weather, clock: scope.clock })
     if (scope.isCancelled()) return
     // The remark is on display before it is written, so thinking ends without waiting for storage.
     const publication = remarks.publishRemark(draft)
-    if (store.getState() === thinkingState) store.setState(IDLE_STATE)
-    latestReplyId = (await publication).id
+    const isLatestRequest = store.getState() === thinkingState
+    if (isLatestRequest) store.setState(IDLE_STATE)
+    const { id, kind } = await publication
+    if (!isLatestRequest && kind !== 'status') return
+    const delayMs = Math.max(0, deadlineMs - scope.clock.getMonotonicMs())
+    speechPriority.enforceDeadline(scope.clock, id, delayMs)
   }
 
   async function answerQuestion({ input, text }: QuestionDraft): Promise<QuestionTextError | null> {

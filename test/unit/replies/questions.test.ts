@@ -1,3 +1,4 @@
+import type { RemarkKind } from '@/db/remarks'
 import { listWeatherCacheEntries } from '@/db/weather-cache'
 import { createPendingPromise, launchWithReadings } from '@/test/support/replies'
 
@@ -136,6 +137,48 @@ test('speaks the summary within 5.5 s when every service hangs', async () => {
   const reply = await app.requestStatus()
   expect(reply.latencyMs).toBeLessThan(5500)
   expect(app.getSpokenTexts()).toEqual([expect.stringContaining('weather unavailable')])
+})
+
+describe('a summary that waits behind another utterance', () => {
+  const LONG_TEXT = 'Mind how you go. '.repeat(12)
+
+  async function launchWithUtterance(kind: RemarkKind, text: string) {
+    const app = await launchWithReadings()
+    await app.runtime.remarks.publishRemark({ kind, text })
+    await app.requestStatus()
+    return app
+  }
+
+  test.each(['placeExit', 'floor'] as const)('interrupts a %s remark after 5 s', async (kind) => {
+    const app = await launchWithUtterance(kind, LONG_TEXT)
+    await app.clock.advanceTime(4000)
+    expect(app.getSpokenTexts()).toEqual([LONG_TEXT])
+    await app.clock.advanceTime(1000)
+    expect(app.getSpokenTexts()).toEqual([LONG_TEXT, expect.stringContaining('Outside')])
+  })
+
+  test('does not interrupt a hazard warning', async () => {
+    const app = await launchWithUtterance('hazard', LONG_TEXT)
+    await app.clock.advanceTime(6000)
+    expect(app.runtime.speech.store.getState().activeRequest?.text).toBe(LONG_TEXT)
+  })
+
+  test('interrupts nothing once it has started', async () => {
+    const app = await launchWithUtterance('shake', 'Steady on, dear.')
+    await app.runtime.remarks.publishRemark({ kind: 'floor', text: LONG_TEXT })
+    await app.clock.advanceTime(5000)
+    expect(app.runtime.speech.store.getState().activeRequest?.text).toContain('Outside')
+  })
+
+  test('interrupts an earlier answer that shared its fetch', async () => {
+    const app = await launchWithReadings()
+    app.device.replies.weather.store.setState({ condition: 'hanging' })
+    void app.runtime.replies.askQuestion('weather')
+    await app.clock.advanceTime(500)
+    void app.runtime.replies.requestStatus()
+    await app.clock.advanceTime(5500)
+    expect(app.getSpokenTexts()[1]).toMatch(/steps.*weather unavailable/)
+  })
 })
 
 test.each(['weather', 'steps', 'where am I'])(
