@@ -7,7 +7,7 @@ import { classifyQuestion } from '@/lib/replies/topics'
 
 /** Another time ("tomorrow") or another location ("weather in Paris"). */
 const OUT_OF_RANGE_PATTERN =
-  /\b(tomorrow|tonight|yesterday|later|week|weekend|month|forecast|will it|it going to|(weather|temperature|raining|like) in (?!here|celsius|fahrenheit|degrees|my )\w+)\b/i
+  /\b(tomorrow|tonight|yesterday|later|week|weekend|month|forecast|will it|it going to|(weather|temperature|raining|like) in (?!here|celsius|fahrenheit|degrees|my |the )\w+)\b/i
 
 export type QuestionDraft = NonNullable<RemarkDraft['question']>
 

@@ -1,84 +1,47 @@
 import { createClauseParser } from '@/lib/replies/topics/clauses'
-import { IDIOMS, TOPIC_RULES, type Topic, type TopicRule } from '@/lib/replies/topics/rules'
+import { EXCLUSIONS, TOPIC_RULES, type Topic } from '@/lib/replies/topics/rules'
 import { NEUTRAL_WORDS, splitWords } from '@/lib/replies/topics/vocabulary'
 
-/** A shorter clause, such as "cold" in "lyrics of hot and cold", depends on the other clauses. */
-const MIN_INDEPENDENT_WORD_COUNT = 3
-/** Replaces an idiom. It is in no vocabulary, so it also disqualifies the keywords around it. */
-const IDIOM_PLACEHOLDER = '_'
+/** Not a neutral word, so it also disqualifies the weak keywords of its clause. */
+const EXCLUSION_PLACEHOLDER = '_'
 
-interface CompiledRule extends Record<'phrases' | 'keywords' | 'weakKeywords', RegExp> {
-  topic: Topic
-  words: Set<string>
-}
-
-const rules = (Object.keys(TOPIC_RULES) as Topic[]).map(compileRule)
-const idiomPattern = new RegExp(compilePatterns(IDIOMS), 'g')
+const rules = (Object.keys(TOPIC_RULES) as Topic[]).map((topic) => ({
+  topic,
+  keywordPattern: compilePatterns(TOPIC_RULES[topic].keywords),
+  weakKeywordPattern: compilePatterns(TOPIC_RULES[topic].weakKeywords),
+}))
+const exclusionPattern = compilePatterns(EXCLUSIONS)
 const neutralWords = new Set(NEUTRAL_WORDS)
-const parseClauses = createClauseParser([
-  ...rules.flatMap(({ words }) => [...words]),
-  ...listPatternWords(IDIOMS),
-])
+const parseClauses = createClauseParser(listPatternWords())
 
 /** The topics that `question` asks about, in the order of its clauses. */
 export function classifyQuestion(question: string): Topic[] {
-  const clauses = parseClauses(question).map((text) =>
-    text.replace(idiomPattern, IDIOM_PLACEHOLDER)
+  const topics = parseClauses(question).flatMap((clause) =>
+    classifyClause(clause.replace(exclusionPattern, EXCLUSION_PLACEHOLDER))
   )
-  const matches = clauses.map((clause) => ({ clause, topics: classifyClause(clause) }))
-  const hasUnrelatedClause = matches.some(
-    ({ clause, topics }) => topics.length === 0 && !hasOnlyKnownWords(clause, rules)
-  )
-  const independentMatches = matches.filter(
-    ({ clause }) =>
-      !hasUnrelatedClause ||
-      clause.split(' ').length >= MIN_INDEPENDENT_WORD_COUNT ||
-      rules.some(({ phrases }) => phrases.test(clause))
-  )
-  return [...new Set(independentMatches.flatMap(({ topics }) => topics))]
+  return [...new Set(topics)]
 }
 
 function classifyClause(clause: string): Topic[] {
-  const phraseRules = rules.filter(({ phrases }) => phrases.test(clause))
-  const remainder = phraseRules.reduce((text, { phrases }) => text.replace(phrases, ''), clause)
-  const candidateRules = rules.filter(
-    (rule) => phraseRules.includes(rule) || rule.keywords.test(remainder)
-  )
-  const matchedRules = hasOnlyKnownWords(remainder, candidateRules) ? candidateRules : phraseRules
+  const matchedRules = rules.filter(({ keywordPattern }) => clause.match(keywordPattern))
   if (matchedRules.length > 0) return matchedRules.map(({ topic }) => topic)
-  const weakRule = rules.find(
-    (rule) =>
-      rule.weakKeywords.test(clause) &&
-      hasOnlyKnownWords(clause.replace(rule.weakKeywords, ''), [rule])
-  )
+  const weakRule = rules.find(({ weakKeywordPattern }) => {
+    const remainder = clause.replace(weakKeywordPattern, '')
+    return remainder !== clause && hasOnlyNeutralWords(remainder)
+  })
   return weakRule ? [weakRule.topic] : []
 }
 
-function hasOnlyKnownWords(text: string, candidateRules: readonly CompiledRule[]): boolean {
-  return (text.match(/\S+/g) ?? []).every(
-    (word) =>
-      neutralWords.has(word) ||
-      /^\d/.test(word) ||
-      candidateRules.some(({ words }) => words.has(word))
-  )
-}
-
-function compileRule(topic: Topic): CompiledRule {
-  const { phrases, keywords, weakKeywords, contextWords }: TopicRule = TOPIC_RULES[topic]
-  return {
-    topic,
-    phrases: compilePatterns(phrases),
-    keywords: compilePatterns(keywords),
-    weakKeywords: compilePatterns(weakKeywords),
-    words: new Set(listPatternWords([...phrases, ...keywords, ...weakKeywords, contextWords])),
-  }
+function hasOnlyNeutralWords(text: string): boolean {
+  return (text.match(/\S+/g) ?? []).every((word) => neutralWords.has(word) || /^\d/.test(word))
 }
 
 function compilePatterns(patterns: readonly string[]): RegExp {
-  return new RegExp(`\\b(?:${patterns.join('|')})\\b`)
+  return new RegExp(`\\b(?:${patterns.join('|')})\\b`, 'g')
 }
 
 /** "magnets?" yields both "magnets" and "magnet". */
-function listPatternWords(patterns: readonly string[]): string[] {
-  return splitWords(patterns.join(' ').replace(/\b([a-z]+)s\?/g, '$1s $1'))
+function listPatternWords(): string[] {
+  const patterns = Object.values(TOPIC_RULES).flatMap((rule) => Object.values(rule).flat())
+  return splitWords([...patterns, ...EXCLUSIONS].join(' ').replace(/\b([a-z]+)s\?/g, '$1s $1'))
 }

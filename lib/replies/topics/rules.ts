@@ -2,188 +2,153 @@
  * Each pattern is a regular expression that matches whole words of a clause from `parseClauses`,
  * where "we" has become "i", "which" has become "what", and contractions are expanded.
  */
-export interface TopicRule {
-  /** Unambiguous: they match whatever else the clause contains. */
-  phrases: string[]
-  /** Have other senses: they match only if every other word is neutral or belongs to the topic. */
+interface TopicRule {
+  /** Match whatever else the clause contains, except within one of the `EXCLUSIONS`. */
   keywords: string[]
-  /** As `keywords`, and only if nothing else matches the clause. The first topic to match wins. */
+  /**
+   * Usually have another sense. They match only a clause without keywords whose other words are all
+   * in `NEUTRAL_WORDS`. The first topic to match wins.
+   */
   weakKeywords: string[]
-  /** Words that belong to the topic, besides those in its patterns. */
-  contextWords: string
 }
 
 const I_AM = '(am i|i am)'
 const I_HAVE = '(have i|i have|did i|i did|i)'
 const COMPASS_POINT = '((north|south)(east|west)?|east|west)(wards?|bound)?'
-const SKY =
-  '(rain|raining|rainy|rained|snow|snowing|snowy|drizzle|drizzling|drizzly|sleet|sleeting|hail|hailing|sunny|sunshine|cloudy|overcast|windy|breezy|fog|foggy|misty|frost|frosty|icy|storms?|stormy|thunder|thundering|thunderstorms?|lightning|humid|muggy|(pouring|chucking|bucketing|tipping)( it)? down)'
-const WARMTH = '(hot|hotter|cold|colder|warm|warmer|chilly|nippy|freezing|mild|scorching)'
-const OUTSIDE = '(outside|outdoors|out there|out today|out$)'
+const WARMTH = '(hot|hotter|cold|colder|warm|warmer|freezing|mild|scorching|boiling)'
+const OUTSIDE = '(( \\S+){0,3} (outside|outdoors)|( is it| it is| day)? out( there| today|$))'
 const NEED =
-  '(need|want|take|taking|bring|bringing|grab|pack|carry|wear|put on|without)( an?| my| the| some)?'
+  '(need|want|take|taking|bring|bringing|grab|pack|carry|wear|put on|leave|without)( an?| my| the| some)?'
 const STOREY = '(floors?|storeys?|story|stories|levels?|flights?)'
 
 export const TOPIC_RULES = {
   status: {
-    phrases: ['how are things( now| today| looking| going)*$', 'sitrep'],
-    keywords: ['how (are|is) (things|everything|it all)', 'how things (are|stand)'],
+    keywords: ['how (are|is) (things?|tricks|everything|it all)|how things (are|stand)|sitrep'],
     weakKeywords: [
       'status|summary|summarise|summarize|overview|rundown|lowdown|briefing|recap|situation|stats',
       '(an?|any|quick|full) (update|report)|^(update|report)( me)?$|state of (things|play)',
-      'how (is it going|goes it|am i doing|am i getting on|do things (look|stand))',
-      'what is (going on|happening|new|up|the latest)( now| today| here| around me| around here)*$',
-      'brief me|fill me in|catch me up|sum( it| things)? up|up to (speed|date)|tell me everything',
-      '(everything|all|things) (alright|all right|ok|okay|fine|good|well)|anything (new|to report)',
-      'readings|sensors|what (do )?you (know|sense)$',
+      'how (is it going|goes it|am i doing|am i getting on|do things (look|stand))|full picture',
+      'what is (going on|happening|occurring|new|up|the latest)( now| today| here| around( me)?)*$',
+      'brief me|fill me in|catch me up|sum( it| things)? up|up to (speed|date)|(tell|give) me everything',
+      '(everything|all|things) (alright|all right|ok|okay|fine|good|well)',
+      'anything (new|to report|i should know)|readings|sensors|what (do )?you (know|sense)$',
     ],
-    contextWords: 'sensor overall general',
   },
   height: {
-    phrases: [
-      `how (high|low|far (up|down|above|below))( up| down)? ${I_AM}`,
-      `how (high|far (up|down))( up)? ${I_HAVE} (gone|go|come|climbed|climb)`,
-      `what (floor|storey|height|altitude|elevation) (${I_AM}|is this$)`,
-      '(my|relative|current) (altitude|elevation)|(relative|current) height|altimeter',
-      `how many ${STOREY}( of stairs)?( up| down)? (${I_AM}|${I_HAVE} (climbed|climb|gone|go|come))`,
-      '(above|below)( the| my)? (reference|baseline)',
-    ],
     keywords: [
-      'altitude|elevation|heights?|upstairs|downstairs|underground|(sea|ground|street) level',
-      `climb|climbed|climbing|ascended|ascent|descend|descended|descent|uphill|downhill|vertical`,
-      `(metres?|meters?|feet|far|${STOREY}) (up|down|above|below|high|higher|lower)`,
-      '(what|ground|top|first|second|third|same|another|different|current) (floor|storey)',
-      'floors|storeys|off the ground|(above|below)( the)? ground',
+      'heights?|altitude|elevation|altimeter|(sea|ground|street) level',
+      `how (high|low|far (up|down|above|below))( \\S+){0,4} (${I_AM}|${I_HAVE} (gone|go|come|climbed|climb))`,
+      'how (high|low|far (up|down))( up| down)? is this|(above|below)( the| my)? (reference|baseline)',
+      `(what|many|ground|top|first|second|third|same|another|different|current) (floors?|storeys?)`,
+      `(${STOREY}|stairs|metres|meters|feet)( \\S+){0,3} (climb|climbed)|${I_AM} (upstairs|downstairs|underground|higher|lower)`,
+      `(metres?|meters?|feet|floors?|storeys?) (up|down|above|below|higher|lower)`,
+      '(up|down) \\S+ (floors?|storeys?)',
+      '(lift|elevator|escalator|stairs)( \\S+){0,2} (up|down)',
     ],
     weakKeywords: [
-      `how (high|low|deep)|high up|up high|low down|${I_AM}( any| much)? (high|higher|lower|above|below)|higher or lower`,
-      `(gone|go|went|going|come|came|moved?) (up|down|higher|lower)|up or down`,
-      `what (level|story) ${I_AM}|^(my )?floor( number| level)?$|basement`,
+      'upstairs|downstairs|underground|basement|uphill|downhill|vertical|floors|storeys',
+      'climb|climbed|climbing|ascended|ascent|descend|descended|descent',
+      `(far|${STOREY}) (up|down|above|below|high|higher|lower)|(off|above|below)( the)? ground`,
+      `how (high|low|deep)|high up|up high|low down|higher or lower|(metres?|meters?|feet) high`,
+      `${I_AM}( any| much)? (high|higher|lower|above|below)`,
+      '(gone|go|went|going|come|came|moved?) (up|down|higher|lower)|up or down',
+      `(what|many) ${STOREY}( of stairs)? (${I_AM}|${I_HAVE} (gone|come))|^(my )?floor( number| level)?$`,
     ],
-    contextWords:
-      'building stairs lift elevator escalator hill point start started starting began where gain gained lost difference compared',
   },
   direction: {
-    phrases: [
-      `(what (way|direction)|where) (${I_AM}|is (my|the|this) phone) (facing|pointing|pointed|heading|headed|looking|turned)`,
-      `what (way|direction) ${I_AM}`,
-      `${I_AM} (facing|pointing|heading|headed|looking|going|walking)( due| towards?| to the)? ${COMPASS_POINT}`,
-      `(what (way|direction)|where) is( magnetic| true| due)? ${COMPASS_POINT}( from here| now)?$`,
-      'compass (heading|bearing|direction|reading|point|say|says)|magnetic north',
-    ],
     keywords: [
-      `direction|compass|bearings?|orientation|oriented|azimuth|${COMPASS_POINT}`,
-      'facing|pointing|(my|the|current|what) heading|^heading( now)?$|what way do i face',
+      'directions?|compass|azimuth|(my|an?|the|current|what) (heading|bearings?)',
+      `(what way|where)( \\S+){0,4} (face|facing|pointing|pointed|heading|headed|looking|turned)`,
+      `(faces?|facing|pointing|pointed|heading|headed|looking|going|walking|running|driving|travelling)( due| towards?| to)?( the)? ${COMPASS_POINT}`,
+      `(what (way|side)|where) is( true| due)? ${COMPASS_POINT}( from here| now)?$|what way ${I_AM}`,
     ],
     weakKeywords: [
-      `heading|headed|my course$|(going|walking) the (right|wrong) way|what way( now| is this)?$|where ${I_AM} going$`,
+      `(point me )?${COMPASS_POINT}|bearings?|orientation|oriented|facing|pointing|heading|headed`,
+      `my course$|(going|walking) the (right|wrong) way|what way|where ${I_AM} going$`,
     ],
-    contextWords: 'degrees side cardinal travel travelling traveling moving walk',
   },
   steps: {
-    phrases: [
-      `(many|enough) (steps|paces) ${I_HAVE} (taken|done|walked|walk|managed|clocked|racked)`,
-      `(how many|number of) (steps|paces) (since|this|during|while|on my|${I_HAVE} (take|do|got|get))`,
-      '(step|steps) (count|counter|total|tally|goal)|stepcount|pedometer|steps (today|so far)',
-      `how (far|much) ${I_HAVE}( been)? (walked|walk|walking)`,
+    keywords: [
+      'steps|paces|footsteps|stepcount|pedometer|step (count|counter|total|tally|goal|target)',
+      `how (far|much|many \\S+) ${I_HAVE}( been)? (walked|walk|walking|hiked?)|have i walked`,
     ],
-    keywords: ['steps|paces|footsteps|strides'],
     weakKeywords: [
-      '^step$|many step|walked|(walk|walking|move|moved|moving) (enough|much|far|a lot)',
+      '^step$|many step|strides|(distance )?walked|(walk|walking|move|moved|moving) (enough|much|far|a lot)',
       `(much|enough) (walking|exercise)|how active|(been|${I_AM}) active|much ${I_HAVE} moved?`,
-      `walking (distance|total)|(how far|distance) ${I_HAVE} (go|gone|come|covered|travelled)`,
+      `walking (distance|total)|(how far|distance) ${I_HAVE} (go|gone|come|covered|travelled|wandered)`,
     ],
-    contextWords:
-      'daily target hit reach reached thousand ten k logged counted recorded miles kilometres km',
   },
   weather: {
-    phrases: [
-      'weather',
-      `(is it|it is|it|it be|it going to( be)?|it (supposed?|likely|about|meant) to( be)?|it (started|stopped?|start)|chances? of|looks? like|expect|expecting|there( going to)? be) ${SKY}`,
-      `(${WARMTH}|${SKY}|temperature|temp|degrees)( is it| it is| is| like)? ${OUTSIDE}`,
-      `(is it|it be) ${WARMTH} (today|tomorrow|tonight)|(outside|outdoor) (temperature|temp)`,
-      `${NEED} (umbrella|brolly|raincoat|wellies|waterproofs|sunscreen|suncream)`,
-      '(the|todays|tomorrows|weeks|local|day) forecast',
-      '(temperature|conditions|climate)( like)? in (?!(the|an?|my|your) )\\S+( \\S+)?$',
-      `how ${WARMTH} is it( in \\S+)?( today| now)?$`,
-      `is it (${WARMTH}|dry) enough|is it too (${WARMTH}|wet|windy) (to|for)`,
-      `(do|will|should|shall) i ${NEED} (coat|jacket) (to|when|if|for my walk|today)`,
-    ],
     keywords: [
-      `${SKY}|${WARMTH}|forecast|temperature|temp|celsius|centigrade|fahrenheit|humidity`,
-      'umbrella|brolly|raincoat|winds?|breeze|clouds?|showers|precipitation|sun (is )?(out|shining)',
-      `${NEED}( warm| big| light| winter)? (coat|jacket|jumper|sweater|scarf|gloves|hat|shorts|sunglasses)`,
-      `(like|how is it|look|looking|feel|nice|lovely|pleasant|wet|damp|dry|cool|clear|bright|grey|bad|awful|horrible|miserable|grim|doing|conditions)( is it| day)? ${OUTSIDE}`,
+      'weather|forecast|temperature|temp|humidity|humid|muggy|chilly|nippy|precipitation',
+      'rain|raining|rainy|rained|drizzle|drizzling|drizzly|(pouring|chucking|bucketing|tipping|tip)( it)? down',
+      'snow|snowing|snowy|sleet|sleeting|hailing|frost|frosty|icy|fog|foggy|misty',
+      'sunny|sunshine|sun (is )?(out|shining)|clouds|cloudy|overcast|the wind|windy|breezy|gales?',
+      'storms?|stormy|thunder|thundering|thunderstorms?|lightning',
+      'umbrellas?|brolly|raincoat|wellies|waterproofs|sunscreen|suncream',
+      `${NEED}( warm| big| light| winter)? (coats?|jackets?|jumper|sweater|scarf|gloves|hat|shorts|sunglasses|thermals)`,
+      `(is it|it is|it be|it get|it getting)( too| that| a bit)? ${WARMTH}|how ${WARMTH} (is|will) it|is it (dry enough|too wet)`,
+      `(${WARMTH}|degrees|like|how is it|looking|feel|nice|lovely|pleasant|wet|damp|dry|cool|bright|grey|bad|awful|horrible|miserable|grim|doing|conditions)${OUTSIDE}`,
     ],
     weakKeywords: [
-      'degrees|(is it|it is|it be|it stay) (wet|dry|pouring|spitting|boiling|(above|below) zero)',
-      '(it|today) an? (nice|lovely|fine) day',
-      '^(what about |how about )?outside$|what (should i|do i|to) wear|sky|conditions',
-      'get (wet|soaked|drenched|sunburnt)|(it|to) (freeze|pour)|wrap up|(high|low) (today|tonight|tomorrow)',
+      `${WARMTH}|degrees|celsius|centigrade|fahrenheit|winds?( speed)?|breeze|cloud|showers|hail|sky`,
+      '(is it|it is|it be|it stay) (wet|dry|pouring|spitting|(above|below) (zero|freezing))',
+      '(it|today) an? (nice|lovely|fine) day|(conditions|climate)(( like)? in .*)?',
+      '^(what about |how about )?outside$|(look|clear) outside|what (should i|do i|to) wear',
+      'get (wet|soaked|drenched|sunburnt)|(it|to) (freeze|pour)|wrap up|(brightened|cleared) up|(high|low) (today|tonight|tomorrow)',
     ],
-    contextWords:
-      'report update speed blowing coming high low below above zero heavy expected predicted due walk stroll run time chance air',
   },
   magnet: {
-    phrases: [
-      'magnetometer|microteslas?|magnetic (field (strength|here|reading|now)|reading|interference)',
-      '(magnets?|metal|magnetic|metallic)( objects?)? (nearby|near (me|here|my)|around (me|here)|close by|(close|next) to (me|my)|in my (pocket|bag|case))',
-      '(with|in|affecting|disturbing) the magnetic field$',
-    ],
     keywords: [
-      'magnets?|magnetic|magnetics|magnetism|magnetised|magnetized|electromagnetic|emf|gauss',
-      'metal|metallic|(iron|steel) (nearby|near|around)|field strength|(strong is|strength of) the field|micro teslas?|many teslas?',
+      'magnets?|magnetic|magnetics|magnetism|magnetised|magnetized|magnetometer|electromagnetic',
+      'metal|metallic|(iron|steel) (nearby|near|around)|micro teslas?|microteslas?',
+      'field strength|(strong is|strength of) the field',
     ],
-    weakKeywords: ['field'],
-    contextWords: 'fields sensor weak high low detector',
+    weakKeywords: ['field|emf|gauss|many teslas?'],
   },
   pressure: {
-    phrases: [
-      'pressure( like)? outside|barometer|barometric|atmospheric pressure|hectopascals?|millibars?|hpa',
-    ],
-    keywords: ['pressure'],
+    keywords: ['pressure|barometer|barometric|hectopascals?|millibars?|hpa'],
     weakKeywords: ['mbar|kpa|pascals'],
-    contextWords:
-      'air atmosphere ambient high low rising falling dropping dropped steady outside room sensor',
   },
   shake: {
-    phrases: [
-      '(last|latest|recent) (shake|jolt|tremor)|(was|is) that an? (earthquake|quake|tremor)',
-    ],
     keywords: [
-      'shakes?|shaken|shaking|shook|jolts?|jolted|bumps?|bumped|tremors?|earthquake|quake',
-      'vibrations?|acceleration|accelerometer|g forces?|many gs?|(drop|dropped) (you|(my|the) phone)',
-      'phone (fall|fell|fallen|(been |get |got )?(dropped|knocked))',
-    ],
-    weakKeywords: ['(that|last|the) (impact|shock|knock|thud|rattle|wobble)|you feel that$'],
-    contextWords: 'hard hardest strong strongest big biggest bad peak when long ago time ground',
-  },
-  place: {
-    phrases: ['where am i( now| at| located)*$|^(what is )?my( current)? (location|whereabouts)$'],
-    keywords: [
-      `${I_AM}( back)?( at| in| near| inside)?( the| my)? (home|work|office)`,
-      '(my|current|what) (location|position)|what( saved| registered)? place (is this|am i)',
+      'shakes?|shaken|shaking|shook|jolts?|jolted|tremors?|earthquake|quake|accelerometer|g forces?',
     ],
     weakKeywords: [
-      'where i am|where is (this|here)|^location|my whereabouts|coordinates|locate me|(this|current) place|^place$',
-      '(my|saved|registered|known) places?|i (left|leave) (home|work)|(am i|i am) lost',
-      '^am i at( the| my)? \\S+( house| place)?( now| yet)?$',
+      '(how (hard|big|bad|strong) was )?(that |the )?(last )?bumps?|bumped|vibrations?|acceleration|many gs?',
+      '(drop|dropped) (you|(my|the) phone)|phone (fall|fell|fallen|(been |get |got )?(dropped|knocked))',
+      '(that|last|the) (impact|shock|knock|thud|rattle|wobble)|you feel that$',
     ],
-    contextWords: 'called name gps map located precise',
+  },
+  place: {
+    keywords: [
+      'where am i( now| then| at| located)*$|my (current|present) (location|position|whereabouts)',
+      '(my|saved|registered) places|what( saved| registered)? place (is this|am i)',
+    ],
+    weakKeywords: [
+      `(${I_AM}|i arrived)( back| nearly)?( at| in| near| inside)?( the| my)? (home|work|office)`,
+      '(my|current|what)( gps)? (location|position)|^location|my whereabouts|(gps )?coordinates|latitude|longitude|locate me',
+      'where i am|where is (this|here)|(this|current|my|saved|registered|known) place|^place$',
+      `i (left|leave) (home|work)|${I_AM} lost|^am i at( the| my)? \\S+( house| place)?( now| yet)?$`,
+    ],
   },
 } satisfies Record<string, TopicRule>
 
 export type Topic = keyof typeof TOPIC_RULES
 
-/** Uses of a topic word in another sense that the surrounding words would not reveal. */
-export const IDIOMS = [
-  'under the weather|weather (the|a|this) storm|fair weather|rain check|take by storm',
-  `(my|a|your) temperature|a cold( now)?$|(${I_AM}|are you|you are|i look) (hot|cool)$|are you ${WARMTH}`,
-  '(status|temperature) of (?!the air)\\S+|its( current)? status|how (do|would|to)( you| i)? say .*',
-  'under( \\S+){0,3} pressure|no pressure',
-  '(next|first|last|what) steps|what are the steps$|steps (to|for) (?!today|date|the day|me$)\\S+',
-  `where (is|are|did i \\S+) my (?!phone (facing|pointing))\\S+|one direction|${I_AM} high$`,
-  'shake (it off|it up|things up|on it)|(me|want|like|make|get) a shake|(heavy|like|play) metal',
+/** Text in which a keyword does not count: general knowledge, commands, then other senses. */
+export const EXCLUSIONS = [
+  '^(who|whos|whose|play|order|buy|sing|define|translate|spell|convert|set|add) .*',
+  'how (do|would|to)( you| i)? (say|spell) .*|(.* )?(lyrics|recipe|oven|thermostat|bake|roast|cook)( .*)?',
   '(what is an?|what are|how do|how does an?) (magnets?|compass|barometer|pedometer|earthquake)',
-  '(heading|headed) (home|out|off|to)|(sales|economic|financial|budget) forecast',
+  '(height|altitude|elevation|direction|temperature) of (?!(this|here|my|travel|the (air|phone))\\b)\\S+',
+  `where (is|are|did i \\S+) my (?!phone (facing|pointing))\\S+|what floor is (the|my) \\S+`,
+  'under the weather|weather (the|a|this) storm|fair weather|rain check|take by storm',
+  `(my|a|your|body) temperature|a cold( now)?$|(${I_AM}|i look) (hot|cool)$|(are you|you are) ${WARMTH}`,
+  '(sales|economic|financial|budget) forecast',
+  '(under( \\S+){0,3}|no|blood|tyres?|tires?|water|peer) pressure|pressure (cooker|washer|.*(tyres?|tires?))',
+  '(next|first|what|what are the) steps|^steps to (?!date|go)|steps to \\S+ an?|steps are in',
+  `one direction|directions (to|for|on|from)|direction (for|in) (my )?(career|life)|(heading|headed) (home|out|off|to)|${I_AM} high$`,
+  'shake (hands|it off|it up|things up|on it)|(protein|milk|(me|want|like|make|get) a) shake',
+  '(heavy|like|a) metal$',
 ]
