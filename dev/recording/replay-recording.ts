@@ -9,6 +9,8 @@ import { createDistanceFilter } from '@/lib/walk/distance'
 
 /** A sensor remark takes its time synchronously, so its write can wait for a batch of samples. */
 const STEPS_PER_BATCH = 100
+/** Long enough for a jolt in the last samples to be reported. */
+const TRAILING_TIME_MS = 2000
 
 export interface ReplayResult {
   /** What a walk over the whole recording would measure. */
@@ -94,6 +96,8 @@ async function playOnDevice(recording: Recording, device: NodeDevice): Promise<n
     remainingStepCount = STEPS_PER_BATCH
     await clock.waitForPendingWork()
   }
+  await clock.waitForPendingWork()
+  await clock.advanceTime(TRAILING_TIME_MS)
   return epochOffsetMs
 }
 

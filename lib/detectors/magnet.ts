@@ -11,8 +11,13 @@ import type { VectorSample } from '@/lib/device/sensors'
 export const MAGNET_COOLDOWN_MS = 60_000
 const MEDIAN_WINDOW_MS = 10_000
 const MAX_SAMPLE_INTERVAL_MS = 3000
+/** About twice the peak-to-peak noise of a phone's magnetometer. */
+const MAX_STEADY_RANGE_UT = 10
 
-/** Fires when two consecutive samples are over the threshold on one side of the rolling median. */
+/**
+ * Fires when the field differs from its rolling median by more than the threshold. A field that
+ * already fluctuates, as when walking among a building's steel, must do so for two samples.
+ */
 export function createMagnetDetector(
   initialThresholdUT: number
 ): CooldownDetector<VectorSample, MagnetEvent> {
@@ -34,6 +39,11 @@ export function createMagnetDetector(
     return Math.abs(fieldUT - median) > thresholdUT ? fieldUT - median : 0
   }
 
+  function wasFieldSteady(): boolean {
+    const earlierFieldsUT = window.values.slice(window.startIndex, -1)
+    return Math.max(...earlierFieldsUT) - Math.min(...earlierFieldsUT) <= MAX_STEADY_RANGE_UT
+  }
+
   return {
     addSample(sample) {
       const { timestampMs } = sample
@@ -48,7 +58,7 @@ export function createMagnetDetector(
       const deltaUT = timestampMs < cooldownEndMs ? 0 : measureDeviation(fieldUT)
       const isConfirmed = deltaUT * previousDeltaUT > 0
       previousDeltaUT = deltaUT
-      if (!isConfirmed) return null
+      if (deltaUT === 0 || !(isConfirmed || wasFieldSteady())) return null
       cooldownEndMs = timestampMs + MAGNET_COOLDOWN_MS
       return { kind: 'magnet', deltaUT }
     },

@@ -8,6 +8,10 @@ export function computeMagnitude({ x, y, z }: Vector): number {
   return Math.sqrt(x * x + y * y + z * z)
 }
 
+export function computeDotProduct(first: Vector, second: Vector): number {
+  return first.x * second.x + first.y * second.y + first.z * second.z
+}
+
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value))
 }
@@ -26,6 +30,6 @@ export function interpolateVector(vector: Vector, target: Vector, gain: number):
 
 /** Whether the angle between `first` and `second` is wider than the one with `cosine`. */
 export function exceedsAngle(first: Vector, second: Vector, cosine: number): boolean {
-  const dotProduct = first.x * second.x + first.y * second.y + first.z * second.z
+  const dotProduct = computeDotProduct(first, second)
   return dotProduct < cosine * computeMagnitude(first) * computeMagnitude(second)
 }

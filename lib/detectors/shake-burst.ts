@@ -1,7 +1,9 @@
 import { isJolt, STRIDE_MS } from '@/lib/detectors/shake-gait'
 
-/** Impacts that keep recurring for this long are the start of a gait. */
-const GAIT_ONSET_MS = 3000
+/** Impacts that keep recurring for this long are the start of a run. */
+const RUN_ONSET_MS = 3000
+/** A walk builds up gradually and, unlike a run or a vertical shake, is never weightless. */
+const WALK_ONSET_MS = 1000
 /** A slow shake and a run with a swinging phone look alike, but only the run goes on. */
 const OFF_AXIS_GAIT_ONSET_MS = 10_000
 /** The ground only pushes up, so a walk's acceleration seldom points far from the vertical. */
@@ -19,6 +21,7 @@ export interface Burst {
   /** The last sample that `peakG` is not well above. */
   lastImpactMs: number
   offAxisDurationMs: number
+  weightlessDurationMs: number
 }
 
 export function createBurst(startMs: number, peakG: number, lastRestMs: number): Burst {
@@ -29,6 +32,7 @@ export function createBurst(startMs: number, peakG: number, lastRestMs: number):
     peakG,
     lastImpactMs: startMs,
     offAxisDurationMs: 0,
+    weightlessDurationMs: 0,
   }
 }
 
@@ -39,10 +43,12 @@ export function classifyBurst(
 ): Burst['verdict'] {
   if (timestampMs - burst.lastImpactMs > STRIDE_MS) return 'shake'
   const durationMs = burst.lastImpactMs - burst.startMs
-  const isOffAxis = burst.offAxisDurationMs > MAX_GAIT_OFF_AXIS_FRACTION * durationMs
+  const toleranceMs = MAX_GAIT_OFF_AXIS_FRACTION * durationMs
+  const isOffAxis = burst.offAxisDurationMs > toleranceMs
   if (isOffAxis && burst.isFromRest && burst.offAxisDurationMs > MAX_ONSET_OFF_AXIS_MS) {
     return 'shake'
   }
-  const isSustained = durationMs >= (isOffAxis ? OFF_AXIS_GAIT_ONSET_MS : GAIT_ONSET_MS)
-  return isSustained && !isJolt(burst.peakG, footfallG) ? 'gait' : 'undecided'
+  const isWalk = !burst.isFromRest && burst.weightlessDurationMs <= toleranceMs
+  const onsetMs = isOffAxis ? OFF_AXIS_GAIT_ONSET_MS : isWalk ? WALK_ONSET_MS : RUN_ONSET_MS
+  return durationMs >= onsetMs && !isJolt(burst.peakG, footfallG) ? 'gait' : 'undecided'
 }

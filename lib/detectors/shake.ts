@@ -22,7 +22,9 @@ const MAX_FALL_SETTLING_MS = 2500
 /** 60°, twice as far as a thigh swings from the vertical. */
 const OFF_AXIS_COSINE = 0.5
 /** Closer to free fall, the direction of the acceleration is mostly noise. */
-const MIN_OFF_AXIS_G = 0.5
+const MAX_WEIGHTLESS_G = 0.5
+/** A gait averages 1 g, plus the centripetal acceleration of a swinging limb. */
+const MAX_GAIT_MEAN_G = 2.5
 
 /** Fires when the magnitude exceeds the threshold, unless the peak is a footfall. */
 export function createShakeDetector(
@@ -93,6 +95,11 @@ export function createShakeDetector(
   return {
     startCooldown,
     setThreshold: (threshold) => void (thresholdG = threshold),
+    getPendingEvent() {
+      if (!burst || latestMs < nextEventMs) return null
+      const isAboveGait = gait.getFootfallG() > 0 && isJolt(burst.peakG, gait.getFootfallG())
+      return burst.isFromRest || isAboveGait ? { kind: 'shake', peakG: burst.peakG } : null
+    },
     addSample(sample) {
       const isAfterGap = sample.timestampMs - latestMs > MAX_SAMPLE_INTERVAL_MS
       const intervalMs = isAfterGap ? 0 : sample.timestampMs - latestMs
@@ -111,10 +118,10 @@ export function createShakeDetector(
 
       burst.peakG = Math.max(burst.peakG, magnitudeG)
       if (!isJolt(burst.peakG, magnitudeG)) burst.lastImpactMs = latestMs
-      if (magnitudeG > MIN_OFF_AXIS_G && exceedsAngle(sample, gravity, OFF_AXIS_COSINE)) {
-        burst.offAxisDurationMs += intervalMs
-      }
-      if (isAtRest || isOscillating) burst.verdict = 'shake'
+      if (magnitudeG <= MAX_WEIGHTLESS_G) burst.weightlessDurationMs += intervalMs
+      else if (exceedsAngle(sample, gravity, OFF_AXIS_COSINE)) burst.offAxisDurationMs += intervalMs
+      const isSustainedLoad = computeMagnitude(gravity) > MAX_GAIT_MEAN_G
+      if (isAtRest || isOscillating || isSustainedLoad) burst.verdict = 'shake'
       if (burst.verdict === 'undecided') {
         burst.verdict = classifyBurst(burst, latestMs, gait.getFootfallG())
       }

@@ -8,4 +8,6 @@ export interface Detector<Sample, Event> {
 export interface CooldownDetector<Sample, Event> extends Detector<Sample, Event> {
   /** Suppresses events until `timestampMs + remainingMs`. It never shortens a running cooldown. */
   startCooldown(timestampMs: number, remainingMs: number): void
+  /** The event to report if no further sample arrives. `startCooldown` discards it. */
+  getPendingEvent?(): Event | null
 }

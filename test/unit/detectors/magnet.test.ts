@@ -25,17 +25,23 @@ test.each([20, 40, 200])('a change must exceed thresholdUT=%d, either way', (thr
   }
 })
 
-test.each([1, 10, 100])('at %d Hz a magnet fires on its second sample, never on one', (rateHz) => {
-  expect(detectMagnets((timeS) => 900 * Number(timeS === 12), { rateHz })).toEqual([])
-  expect(detectMagnets((timeS) => 90 * computePulse(timeS, 12, 3), { rateHz })).toMatchObject([
-    { timeS: expect.closeTo(12 + 1 / rateHz, 6) },
+test.each([1, 10, 100])('at %d Hz one sample fires in a steady field', (rateHz) => {
+  expect(detectMagnets((timeS) => 41 * Number(timeS === 12), { rateHz })).toMatchObject([
+    { timeS: 12 },
   ])
+})
+
+test('a fluctuating field needs two consecutive samples', () => {
+  const detectPulse = (durationS: number) =>
+    detectMagnets((timeS) => 60 * computePulse(timeS, 12, durationS) || 10 * Math.sin(timeS))
+  expect(detectPulse(0.05)).toEqual([])
+  expect(detectPulse(0.15)).toMatchObject([{ timeS: 12.1 }])
 })
 
 test('the cooldown is 60 s', () => {
   const detectPair = (secondStartS: number) =>
     detectMagnets(
-      (timeS) => 90 * (computePulse(timeS, 11.9, 1) + computePulse(timeS, secondStartS, 0.15))
+      (timeS) => 90 * (computePulse(timeS, 12, 1) + computePulse(timeS, secondStartS, 0.05))
     )
   expect(detectPair(71.9)).toMatchObject([{ timeS: 12 }])
   expect(detectPair(72)).toHaveLength(2)
@@ -67,7 +73,7 @@ test('setThreshold and startCooldown apply at once, and a cooldown is never shor
   detector.startCooldown(0, 20_000)
   detector.startCooldown(0, 1000)
   const samples = sampleField((timeS) => 30 * computePulse(timeS % 15, 12, 1), 30)
-  expect(collectEvents(detector, samples)).toMatchObject([{ timeS: 27.1 }])
+  expect(collectEvents(detector, samples)).toMatchObject([{ timeS: 27 }])
 })
 
 test('skipping the median never changes the first event', () => {
@@ -84,7 +90,11 @@ test('skipping the median never changes the first event', () => {
           fieldUT - (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2
         return Math.abs(deltaUT) > 40 ? Math.sign(deltaUT) : 0
       })
-      const expectedIndex = signs.findIndex((sign, index) => sign * signs[index - 1] > 0)
+      const expectedIndex = signs.findIndex((sign, index) => {
+        const earlierUT = fieldsUT.slice(Math.max(0, index - 10), index)
+        const wasSteady = Math.max(...earlierUT) - Math.min(...earlierUT) <= 10
+        return sign !== 0 && (wasSteady || sign === signs[index - 1])
+      })
       const samples = sampleSignal(
         (timeS) => createVerticalVector(fieldsUT[timeS]),
         fieldsUT.length - 1,

@@ -57,10 +57,28 @@ describe('on a clean signal', () => {
     expect(detectShakes(createJolts(3, [2, 20, 32]), 60)).toHaveLength(2)
   })
 
-  test('shaking without a pause fires once per cooldown', () => {
-    const timesS = detectShakes(createShake(5, 3.5), 70).map(({ timeS }) => timeS)
-    expect(timesS).toEqual([0, 30, 60].map((offsetS) => expect.closeTo(timesS[0] + offsetS)))
+  test('a constant load over the threshold is not a gait', () => {
+    expect(detectShakes((timeS) => createVerticalVector(timeS < 2 ? 1 : 3), 10)).toHaveLength(1)
   })
+
+  test.each([
+    { name: 'a jolt from rest', motion: createJolts(3, [8]), durationS: 8, peakG: 3 },
+    { name: 'a jolt in a walk', motion: createJolts(7, [8], WALKING), durationS: 8, peakG: 7 },
+    { name: 'steady walking', motion: WALKING, durationS: 8, peakG: undefined },
+    { name: 'footfalls without a history', motion: WALKING, durationS: 1, peakG: undefined },
+  ])('after $name, the pending event has peakG=$peakG', ({ motion, durationS, peakG }) => {
+    const detector = createShakeDetector(2.5)
+    expect(collectEvents(detector, sampleSignal(motion, durationS, 50))).toEqual([])
+    expect(detector.getPendingEvent?.()?.peakG).toBe(peakG)
+  })
+
+  test.each([2, 3, 5])(
+    'shaking at %d Hz without a pause fires once per cooldown',
+    (frequencyHz) => {
+      const timesS = detectShakes(createShake(frequencyHz, 3.5), 70).map(({ timeS }) => timeS)
+      expect(timesS).toEqual([0, 30, 60].map((offsetS) => expect.closeTo(timesS[0] + offsetS)))
+    }
+  )
 
   test('startCooldown discards an undecided jolt and suppresses later ones until it ends', () => {
     const detector = createShakeDetector(2.5)
@@ -108,6 +126,20 @@ describe('while walking', () => {
     expect(detectShakes(createJolts(4.2, [10], WALKING), 20)).toEqual([])
   })
 
+  test('a walk of a few steps is silent', () => {
+    const createSteps =
+      (peakG: number): Motion =>
+      (timeS) =>
+        createVerticalVector(Math.max(0.7, createGait(1.8, peakG)(timeS).z))
+    const motion = concatenateMotions(
+      [0, AT_REST],
+      [3, createSteps(2)],
+      [4.5, createSteps(2.8)],
+      [7, AT_REST]
+    )
+    expect(detectShakes(motion, 12)).toEqual([])
+  })
+
   test('a jolt within the first steps fires', () => {
     expect(detectShakes(createJolts(7, [1.5], WALKING), 20)).toMatchObject([{ peakG: 7 }])
   })
@@ -117,7 +149,7 @@ describe('while walking', () => {
     expect(detectShakes(motion, 20)).toHaveLength(1)
   })
 
-  test('a long slow shake fires when it ends', () => {
+  test('a long slow shake fires', () => {
     const lightGait = createGait(1.8, 1.5)
     const motion = concatenateMotions([0, lightGait], [10, createShake(2.5, 4)], [16, lightGait])
     expect(detectShakes(motion, 18)).toHaveLength(1)
