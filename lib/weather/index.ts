@@ -18,6 +18,8 @@ const FIX_REQUEST: FixRequest = {
   targetAccuracyM: 20_000,
   timeoutMs: 4000,
 }
+/** Long enough only for the platform's last known fix. */
+const CACHED_FIX_REQUEST: FixRequest = { ...FIX_REQUEST, maxAgeMs: 30 * MINUTE_MS, timeoutMs: 200 }
 
 const reportSchema = v.object({
   condition: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(60)),
@@ -76,11 +78,9 @@ export function createWeather(context: FeatureContext): Weather {
   async function resolveWeather(scope: CancellationScope): Promise<WeatherResult> {
     if (!permissions.hasPermission('locationWhenInUse')) return createFailure('noPermission')
     if (!(await isOnline(scope))) {
-      const { latestFix } = location.store.getState()
-      return {
-        failure: 'offline',
-        report: latestFix && cache.getEntry(roundCoordinates(latestFix)),
-      }
+      const fix =
+        location.store.getState().latestFix ?? (await location.requestFix(CACHED_FIX_REQUEST))
+      return { failure: 'offline', report: fix && cache.getEntry(roundCoordinates(fix)) }
     }
     const fix = scope.isCancelled() ? null : await location.requestFix(FIX_REQUEST)
     if (!fix || scope.isCancelled()) return createFailure('noFix')

@@ -82,6 +82,16 @@ test('offline, adds a cached report with its age', async () => {
   expect(reply.hasWeather).toBe(true)
 })
 
+test('offline, finds the cached report after a relaunch with monitoring off', async () => {
+  const app = await launchWithCachedReport()
+  await app.runtime.settings.updateSettings({ monitoring: false })
+  app.killProcess()
+  app.device.system.store.setState({ isOnline: false })
+  const { clock, runtime, readRemarks } = await launchRuntime(app.device)
+  await clock.advanceUntilSettled(runtime.replies.askQuestion('weather'))
+  expect((await readRemarks()).at(-1)?.text).toContain(`it was ${REPORT_TEXT}`)
+})
+
 test.each(['hanging', 'failing', 'malformed'] as const)(
   'a %s source is not cached and delays the summary by at most 5 s',
   async (condition) => {
