@@ -1,5 +1,4 @@
 import type { ModuleContext } from '@/lib/module'
-import type { SpeechQueue } from '@/lib/remarks/speech-queue'
 import { createCancellationScope } from '@/lib/utils/cancellation-scope'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
 
@@ -21,7 +20,7 @@ interface DictationResult {
 }
 
 export interface Dictation {
-  /** Resolves once the microphone is closed and speech is resumed. Never rejects. */
+  /** Resolves once the microphone is closed. Never rejects. */
   completion: Promise<DictationResult>
   /** Ends with what has been said so far. */
   finishDictation(): void
@@ -30,7 +29,7 @@ export interface Dictation {
 
 /** Opens the microphone for one question. `onTranscript` is first called, with '', when it opens. */
 export function startDictation(
-  { services, permissions, speech }: ModuleContext & { speech: SpeechQueue },
+  { services, permissions }: ModuleContext,
   onTranscript: (transcript: string) => void
 ): Dictation {
   const { clock, speechRecognizer, appState } = services
@@ -55,7 +54,6 @@ export function startDictation(
 
   function openMicrophone(): void {
     cleanups.push(
-      speech.suspendSpeech(),
       clock.setTimeout(finishDictation, MAX_LISTENING_DURATION_MS),
       appState.subscribe((isForeground) => {
         if (!isForeground) endDictation('cancelled')

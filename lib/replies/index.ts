@@ -9,6 +9,7 @@ import type { ObservationContext } from '@/lib/replies/observations'
 import { validateQuestionText, type QuestionTextError } from '@/lib/replies/question-text'
 import { createSpeechPriority } from '@/lib/replies/speech-priority'
 import { createCancellationScope, type CancellationScope } from '@/lib/utils/cancellation-scope'
+import { awaitWithTimeout } from '@/lib/utils/timeout'
 import { createWeather } from '@/lib/weather'
 import { createStore } from 'zustand/vanilla'
 
@@ -43,6 +44,8 @@ interface RepliesContext extends FeatureContext {
 
 /** From a request to the start of its reply. */
 const MAX_SPEECH_DELAY_MS = 5000
+/** How long speech stays suspended after dictation, so that the answer precedes pending remarks. */
+const ANSWER_HOLD_TIMEOUT_MS = 2000
 const IDLE_STATE: RepliesState = { phase: 'idle', questionText: '' }
 
 export function createReplies(context: RepliesContext): Replies {
@@ -88,21 +91,26 @@ export function createReplies(context: RepliesContext): Replies {
   }
 
   async function askByVoice(): Promise<VoiceQuestionResult> {
-    if (!activeScope) return { transcript: '', error: 'cancelled' }
+    const scope = activeScope
+    if (!scope) return { transcript: '', error: 'cancelled' }
     cancelListening()
-    const dictation = startDictation(context, (questionText) =>
+    let resumeSpeech: (() => void) | undefined
+    const dictation = startDictation(context, (questionText) => {
+      resumeSpeech ??= speech.suspendSpeech()
       store.setState({ phase: 'listening', questionText })
-    )
+    })
     activeDictation = dictation
     const { transcript, error } = await dictation.completion
     if (activeDictation === dictation) {
       activeDictation = null
       if (store.getState().phase === 'listening') store.setState(IDLE_STATE)
     }
-    return {
-      transcript,
-      error: error ?? (await answerQuestion({ input: 'voice', text: transcript })),
-    }
+    const answer: Promise<VoiceQuestionResult['error']> = error
+      ? Promise.resolve(error)
+      : answerQuestion({ input: 'voice', text: transcript })
+    await awaitWithTimeout(scope.clock, answer, ANSWER_HOLD_TIMEOUT_MS).catch(() => undefined)
+    resumeSpeech?.()
+    return { transcript, error: await answer }
   }
 
   return {

@@ -32,7 +32,17 @@ test('holds speech while the microphone is open', async () => {
   await app.runtime.remarks.publishRemark({ kind: 'shake', text: 'A shake.' })
   expect(app.getSpokenTexts()).toEqual([])
   app.replies.cancelListening()
+  await app.waitForResult()
   expect(app.getSpokenTexts()).toEqual(['A shake.'])
+})
+
+test('speaks the answer ahead of a remark that was held during dictation', async () => {
+  const app = await pressMicrophone()
+  await app.runtime.remarks.publishRemark({ kind: 'shake', text: 'A shake.' })
+  app.recognizer.dictatePhrase('which way am I facing')
+  await app.waitForResult()
+  await app.clock.advanceTime(10_000)
+  expect(app.getSpokenTexts()).toEqual([expect.stringContaining('north-east'), 'A shake.'])
 })
 
 test.each([
