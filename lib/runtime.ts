@@ -59,7 +59,7 @@ export function createRuntime(services: Services): Runtime {
   const speech = createSpeechQueue(context)
   const isTravelling = (): boolean => location.store.getState().isTravelling
   const remarks = createRemarks({ ...context, speech, isTravelling })
-  const monitor = createMonitor({ ...context, remarks, phrases })
+  const monitor = createMonitor({ ...context, remarks, phrases, isTravelling })
 
   const featureContext: FeatureContext = { ...context, remarks, phrases, location, monitor }
   const places = createPlaces(featureContext)

@@ -12,6 +12,7 @@ import { formatSensorRemark, SENSOR_PHRASINGS } from '@/lib/remarks/sensor-phras
 interface MonitorContext extends ModuleContext {
   remarks: Remarks
   phrases: PhraseSelector
+  isTravelling(): boolean
 }
 
 export function createMonitor(context: MonitorContext): Monitor {

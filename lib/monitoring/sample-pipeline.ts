@@ -27,7 +27,7 @@ export interface SamplePipeline {
 }
 
 export function createSamplePipeline(
-  context: ModuleContext,
+  context: ModuleContext & { isTravelling(): boolean },
   onEvent: (event: SensorEvent) => void
 ): SamplePipeline {
   const { clock } = context.services
@@ -40,8 +40,13 @@ export function createSamplePipeline(
   }
   const lastShake = createLastShake(context.database)
   const steps = createStepCounter(context)
-  const altimeter = createAltimeter(context, { isStepping: steps.isStepping, onEvent })
+  const altimeter = createAltimeter(context, {
+    // In a vehicle too, slow change is terrain rather than weather.
+    isStepping: (nowMs) => steps.isStepping(nowMs) || context.isTravelling(),
+    onEvent,
+  })
   const shake = createDetectorRunner({
+    clock,
     createDetector: createShakeDetector,
     cooldownMs: SHAKE_COOLDOWN_MS,
     // The accelerometer is subscribed to only while this detector is on.
