@@ -64,7 +64,7 @@ export function createRuntime(services: Services): Runtime {
   const featureContext: FeatureContext = { ...context, remarks, phrases, location, monitor }
   const places = createPlaces(featureContext)
   const walk = createWalkRecorder(featureContext)
-  const backgroundContext = { ...featureContext, walk }
+  const backgroundContext = { ...featureContext, places, walk }
   const background = createBackgroundMonitoring(backgroundContext)
   const replies = createReplies({ ...featureContext, places, speech })
   const watch = createWatchLink(featureContext)
