@@ -11,7 +11,7 @@ import { awaitWithTimeout } from '@/lib/utils/timeout'
 
 const FILE_TIMEOUT_MS = 5000
 const DIRECTORY_TIMEOUT_MS = 30_000
-const DELETION_RETRY_INTERVAL_MS = 60_000
+const RETRY_INTERVAL_MS = 60_000
 const ROOT_PATH = ''
 const WALK_TABLES = ['walk_sessions', 'walk_frames'] as const
 
@@ -29,37 +29,22 @@ export interface FrameStorage {
    * write fails or `getSession` returns null because the recording has ended.
    */
   saveFrame(draft: FrameDraft, getSession: () => WalkSession | null): Promise<void>
-  deleteSessionRows(sessionId: string): Promise<void>
-  /**
-   * Does nothing unless `deleteSessionRows` has deleted the session. After a rejection it keeps
-   * retrying, because the log no longer lists the walk and the user cannot.
-   */
+  /** Resolves to whether the session existed. */
+  deleteSessionRows(sessionId: string): Promise<boolean>
+  hasSessionImages(sessionId: string): Promise<boolean>
+  /** A rejection schedules `deleteOrphanedImages`, as the log no longer offers the walk for a retry. */
   deleteSessionImages(sessionId: string, isCancelled: () => boolean): Promise<void>
-  deleteOrphanedImages(isCancelled: () => boolean): Promise<void>
+  /** Runs in the background, and repeats after a failure until it succeeds or is cancelled. */
+  deleteOrphanedImages(isCancelled: () => boolean): void
 }
 
 export function createFrameStorage({ services, database }: ModuleContext): FrameStorage {
   const { clock, frameStore, system } = services
   /** A file in one of these directories may be waiting for its row. */
   const writtenSessionIds = new Set<string>()
-  /** The rows of these sessions are deleted, and their images are not yet. */
-  const deletedSessionIds = new Set<string>()
 
   const awaitOperation = <Result>(operation: Promise<Result>): Promise<Result> =>
     awaitWithTimeout(clock, operation, DIRECTORY_TIMEOUT_MS)
-
-  async function deleteSessionImages(sessionId: string, isCancelled: () => boolean): Promise<void> {
-    if (!deletedSessionIds.has(sessionId)) return
-    try {
-      await deleteWithCachedCopies(services, sessionId)
-      deletedSessionIds.delete(sessionId)
-    } catch (error) {
-      clock.setTimeout(() => {
-        if (!isCancelled()) deleteSessionImages(sessionId, isCancelled).catch(() => undefined)
-      }, DELETION_RETRY_INTERVAL_MS)
-      throw error
-    }
-  }
 
   async function listOrphanedPaths(sessionId: string, frameCount?: number): Promise<string[]> {
     if (frameCount === undefined) return [sessionId]
@@ -67,6 +52,27 @@ export function createFrameStorage({ services, database }: ModuleContext): Frame
     if (fileNames.length === frameCount) return []
     const storedPaths = new Set(await database.read((sql) => listFrameImagePaths(sql, sessionId)))
     return fileNames.map((name) => `${sessionId}/${name}`).filter((path) => !storedPaths.has(path))
+  }
+
+  async function deleteOrphanedPaths(isCancelled: () => boolean): Promise<void> {
+    const sessionIds = await awaitOperation(frameStore.listDirectory(ROOT_PATH))
+    const summaries = await database.read(listWalkSummaries)
+    const frameCounts = new Map(summaries.map(({ id, frameCount }) => [id, frameCount]))
+    for (const sessionId of sessionIds) {
+      if (isCancelled()) return
+      const paths = await listOrphanedPaths(sessionId, frameCounts.get(sessionId))
+      if (frameCounts.has(sessionId) && writtenSessionIds.has(sessionId)) continue
+      for (const path of paths) await awaitOperation(frameStore.deletePath(path))
+    }
+    if (!isCancelled()) await awaitOperation(frameStore.clearCaches())
+  }
+
+  function deleteOrphanedImages(isCancelled: () => boolean): void {
+    if (!isCancelled()) deleteOrphanedPaths(isCancelled).catch(() => scheduleRetry(isCancelled))
+  }
+
+  function scheduleRetry(isCancelled: () => boolean): void {
+    if (!isCancelled()) clock.setTimeout(() => deleteOrphanedImages(isCancelled), RETRY_INTERVAL_MS)
   }
 
   return {
@@ -89,23 +95,16 @@ export function createFrameStorage({ services, database }: ModuleContext): Frame
         throw error
       }
     },
-    async deleteSessionRows(sessionId) {
-      const hadRow = await database.erase(WALK_TABLES, (sql) => deleteWalkSession(sql, sessionId))
-      if (hadRow) deletedSessionIds.add(sessionId)
-    },
-    deleteSessionImages,
-    async deleteOrphanedImages(isCancelled) {
-      const sessionIds = await awaitOperation(frameStore.listDirectory(ROOT_PATH))
-      const summaries = await database.read(listWalkSummaries)
-      const frameCounts = new Map(summaries.map(({ id, frameCount }) => [id, frameCount]))
-      for (const sessionId of sessionIds) {
-        if (isCancelled()) return
-        const paths = await listOrphanedPaths(sessionId, frameCounts.get(sessionId))
-        if (writtenSessionIds.has(sessionId)) continue
-        for (const path of paths) await awaitOperation(frameStore.deletePath(path))
-      }
-      if (!isCancelled()) await awaitOperation(frameStore.clearCaches())
-    },
+    deleteSessionRows: (sessionId) =>
+      database.erase(WALK_TABLES, (sql) => deleteWalkSession(sql, sessionId)),
+    hasSessionImages: async (sessionId) =>
+      (await awaitOperation(frameStore.listDirectory(ROOT_PATH))).includes(sessionId),
+    deleteSessionImages: (sessionId, isCancelled) =>
+      deleteWithCachedCopies(services, sessionId).catch((error: unknown) => {
+        scheduleRetry(isCancelled)
+        throw error
+      }),
+    deleteOrphanedImages,
   }
 }
 

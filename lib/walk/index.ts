@@ -136,10 +136,11 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
     resumeWalk: () => recording?.resumeRecording(),
     stopWalk: () => runExclusive(() => endRecording('saved')),
     async deleteWalk(sessionId) {
-      await runExclusive(async () => {
+      const hadRow = await runExclusive(async () => {
         if (recording?.sessionId === sessionId) await endRecording('saved')
-        await frameStorage.deleteSessionRows(sessionId)
+        return frameStorage.deleteSessionRows(sessionId)
       })
+      if (!hadRow && !(await frameStorage.hasSessionImages(sessionId))) return
       await frameStorage.deleteSessionImages(sessionId, activeScope.isCancelled)
     },
     async start() {
@@ -149,8 +150,7 @@ export function createWalkRecorder(featureContext: FeatureContext): WalkRecorder
         if (session.state === 'recording')
           await finalizeSession({ ...session, state: 'interrupted' })
       }
-      // The launch does not wait for this, and the next launch repeats it after a failure.
-      frameStorage.deleteOrphanedImages(scope.isCancelled).catch(() => undefined)
+      frameStorage.deleteOrphanedImages(scope.isCancelled)
     },
     async stop() {
       const finalWrite = endRecording('interrupted')

@@ -188,3 +188,17 @@ test.each(['retry timer', 'second call'])(
     expect(app.listFiles()).toEqual([])
   }
 )
+
+test('images that "Delete all data" could not delete are deleted without a relaunch', async () => {
+  const app = await launchBeforeThirdFrame()
+  const { frameStore } = app.device.services
+  const { deletePath } = frameStore
+  frameStore.deletePath = rejectCall
+  await expect(app.runtime.lifecycle.deleteAllData()).rejects.toThrow('injected failure')
+  await app.clock.advanceTime(90_000)
+  expect(app.listFiles()).toHaveLength(2)
+
+  frameStore.deletePath = deletePath
+  await app.clock.advanceTime(60_000)
+  expect(app.listFiles()).toEqual([])
+})
