@@ -84,7 +84,8 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     }
     // One prompt can change several statuses, so all are reread, also after a failed request.
     await permissions.requestPermission(name).catch(() => undefined)
-    await refreshStatuses()
+    // If the module has stopped meanwhile, the next `start` rereads them.
+    if (unsubscribeFromAppState) await refreshStatuses()
     return store.getState()[name]
   }
 
@@ -112,6 +113,7 @@ export function createPermissions({ permissions, appState, clock }: Services): P
     },
     async stop() {
       unsubscribeFromAppState?.()
+      unsubscribeFromAppState = undefined
       // Waits for a refresh in progress, whose timeouts are still armed.
       await runExclusive(() => Promise.resolve())
     },

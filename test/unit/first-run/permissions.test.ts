@@ -65,3 +65,14 @@ test('a status read that hangs keeps the last status and leaves no timer after s
   expect(runtime.permissions.store.getState()).toEqual(fillStatuses('granted'))
   expect(listOpenResources()).toEqual([])
 })
+
+test('a prompt that is answered after the runtime has stopped starts no timer', async () => {
+  const { runtime, device, clock, listOpenResources } = await launchRuntime()
+  device.services.permissions.requestPermission = () =>
+    clock.waitForDuration(1000).then(() => 'granted')
+  device.services.permissions.getStatus = () => new Promise(() => {})
+  void runtime.permissions.requestPermission('camera')
+  await runtime.lifecycle.stopRuntime()
+  await clock.advanceTime(1000)
+  expect(listOpenResources()).toEqual([])
+})
