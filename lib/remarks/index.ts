@@ -15,6 +15,8 @@ import type { SpeechQueue } from '@/lib/remarks/speech-queue'
 import { createStore } from 'zustand/vanilla'
 
 const PRIORITY_KINDS: readonly RemarkKind[] = ['hazard', 'answer', 'status']
+/** By then the user has passed the hazard, or its cooldown has ended and a new warning follows. */
+const MAX_HAZARD_AGE_MS = 10_000
 
 export type RemarkDraft = Pick<Remark, 'kind' | 'text'> &
   Partial<Remark> & { question?: Pick<Question, 'input' | 'text'> }
@@ -113,13 +115,18 @@ export function createRemarks(context: RemarksContext): Remarks {
     },
     async publishRemark(draft) {
       const remark = createRemark({ ...draft, unspokenReason: getCurrentSilenceReason(draft.kind) })
+      const maxAgeMs = remark.kind === 'hazard' ? MAX_HAZARD_AGE_MS : Infinity
+      const expiryMs = services.clock.getMonotonicMs() + maxAgeMs
       await storeRemark(remark, draft.question)
       if (isStarted && remark.unspokenReason === null) {
         speech.enqueueRequest({
           id: remark.id,
           text: remark.text,
           hasPriority: PRIORITY_KINDS.includes(remark.kind),
-          getSilenceReason: () => getCurrentSilenceReason(remark.kind),
+          getSilenceReason: () =>
+            services.clock.getMonotonicMs() >= expiryMs
+              ? 'cancelled'
+              : getCurrentSilenceReason(remark.kind),
           onOutcome: (reason) =>
             void writeToLog((sql) => updateSpeechOutcome(sql, remark.id, reason)),
         })

@@ -125,3 +125,13 @@ test('under any command sequence at most 3 requests wait, and each gets one outc
     })
   )
 })
+
+test('a hazard that has been pending for 10 s is not spoken', async () => {
+  const resumeSpeech = app.runtime.speech.suspendSpeech()
+  await publishRemarks('hazard', 'old hazard')
+  await publishRemarks('floor', 'floor')
+  await app.clock.advanceTime(10_000)
+  await publishRemarks('hazard', 'new hazard')
+  resumeSpeech()
+  expect(await readOutcomes()).toEqual(['cancelled', 'spoken', 'spoken'])
+})
