@@ -22,6 +22,14 @@ export function encodeSetting(name: string, value: unknown) {
   return json === JSON.stringify(DEFAULT_SETTINGS[name]) ? undefined : json
 }
 
+/** "Delete all data" switches monitoring off, and first run switches it on. */
+export function allowMonitoringChange({ history }: Simulation) {
+  history.setAllowedValues(
+    'setting/monitoring',
+    [true, false].map((value) => encodeSetting('monitoring', value))
+  )
+}
+
 /** A table has no rows until the first migration has committed. */
 export function readTable({ inspector }: Simulation, tableName: string, columns = '*') {
   return inspector.getAllAsync<any>(`SELECT ${columns} FROM ${tableName}`, []).catch((error) => {

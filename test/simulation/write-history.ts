@@ -55,7 +55,13 @@ export function createWriteHistory() {
     createSequenceNumber: () => ++sequence,
     hasKey: (key: string) => writesByKey.has(key),
     listKeys: () => [...writesByKey.keys()],
-    untrackKey: (key: string) => writesByKey.delete(key),
+    /** Replaces the history of `key`, for a value that the app may change by itself. */
+    setAllowedValues(key: string, values: unknown[]) {
+      writesByKey.set(
+        key,
+        values.map((value) => ({ ...createOperation(value), endedAt: ++sequence }))
+      )
+    },
     /** With `cancelsPendingWrites`, a write that is still running must not take effect later. */
     beginDeletion(keyPrefix: string, { cancelsPendingWrites = true } = {}): PendingWrite {
       const deletion = { ...createOperation(undefined), keyPrefix }

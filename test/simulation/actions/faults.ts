@@ -34,6 +34,7 @@ const isFallibleCall = ([source]: unknown[]) => source !== 'ROLLBACK'
 
 export const FAULT_ACTIONS: DeviceActions = {
   breakService: [8, breakService],
+  breakHalfOfServices: [2, breakHalfOfServices],
   degradeHardware: [6, degradeHardware],
   fillStorage: [2, fillStorage],
 }
@@ -51,6 +52,18 @@ function breakService(simulation: Simulation) {
     pathPattern: new RegExp(`^${path}(?!.closeAsync)`),
     mode,
     isAffected: (parameters) => isFallibleCall(parameters) && random.sampleBoolean(probability),
+  })
+}
+
+function breakHalfOfServices(simulation: Simulation) {
+  const { random } = simulation
+  const paths = SERVICE_PATHS.filter(() => random.sampleBoolean())
+  const mode = random.sampleItem(['throw', 'stall', 'hang'] as const)
+  if (paths.length === 0) return
+  startServiceFault(simulation, `${paths} mode=${mode}`, {
+    pathPattern: new RegExp(`^(${paths.join('|')})`),
+    mode,
+    isAffected: () => true,
   })
 }
 
@@ -136,6 +149,6 @@ function scheduleFaultEnd(simulation: Simulation, { name, durationMs }, removeFa
     cancelTimer()
     activeFaults.delete(name)
     removeFault()
-    if (name.startsWith('watch')) restartWatchSync(simulation)
+    if (name.includes('watch')) restartWatchSync(simulation)
   }
 }

@@ -1,7 +1,7 @@
 import { runCommand } from '@/test/simulation/command'
 import type { App } from '@/test/simulation/process'
 import type { Simulation } from '@/test/simulation/simulation'
-import { MARKER_PATTERN, readTable } from '@/test/simulation/stored-state'
+import { allowMonitoringChange, MARKER_PATTERN, readTable } from '@/test/simulation/stored-state'
 import type { PendingWrite } from '@/test/simulation/write-history'
 
 /** What the app stores behind the welcome screen. The write history checks `settings`. */
@@ -28,9 +28,9 @@ export function deleteAllData(simulation: Simulation, app: App) {
     isEmptyExpected: false,
   })
   const sequenceNumber = history.createSequenceNumber()
-  history.untrackKey('setting/monitoring')
   erasure.pendingDeletions.push(history.beginDeletion(''))
   const deletion = history.beginDeletion('')
+  allowMonitoringChange(simulation)
   const executeCommand = async () => {
     await app.runtime.lifecycle.deleteAllData()
     if (simulation.app !== app) return

@@ -8,7 +8,7 @@ import { restoreDefaults, updateSettings } from '@/test/simulation/actions/setti
 import { stopWalk } from '@/test/simulation/actions/walk'
 import { runCommand, waitForCommands } from '@/test/simulation/command'
 import { checkIdleResources } from '@/test/simulation/invariants/resources'
-import { checkStoredData } from '@/test/simulation/invariants/stored-data'
+import { checkDeferredDeletions, checkStoredData } from '@/test/simulation/invariants/stored-data'
 import { openApp, type App } from '@/test/simulation/process'
 import type { Simulation } from '@/test/simulation/simulation'
 import { readTable } from '@/test/simulation/stored-state'
@@ -22,6 +22,7 @@ export async function checkLiveness(simulation: Simulation) {
   const { clock, device, world } = simulation
   simulation.logAction('checkLiveness')
   const app = await recoverApp(simulation)
+  await checkDeferredDeletions(simulation)
   world.setRunning(true)
   await clock.advanceTime(3000)
   await checkRemark(simulation, 'shake', () => shakePhone(world))

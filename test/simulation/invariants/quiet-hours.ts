@@ -67,7 +67,7 @@ function isQuietTime(simulation: Simulation) {
 function isWatchSynchronized({ app, activeFaults, clock, watchSyncStartMs }: Simulation) {
   return (
     app?.runtime.lifecycle.store.getState().status === 'ready' &&
-    ![...activeFaults.keys()].some((name) => name.startsWith('watch')) &&
+    ![...activeFaults.keys()].some((name) => name.includes('watch')) &&
     clock.getMonotonicMs() - watchSyncStartMs > WATCH_SYNC_TIMEOUT_MS
   )
 }

@@ -1,6 +1,11 @@
 import { checkErasedData } from '@/test/simulation/invariants/erasure'
 import type { Simulation } from '@/test/simulation/simulation'
-import { readKeyValues, readStoredValues, readTable } from '@/test/simulation/stored-state'
+import {
+  allowMonitoringChange,
+  readKeyValues,
+  readStoredValues,
+  readTable,
+} from '@/test/simulation/stored-state'
 
 const TRANSACTION_TIMEOUT_MS = 60_000
 
@@ -32,6 +37,15 @@ export async function checkStorageCleanup(simulation: Simulation) {
   }
 }
 
+/** The invariant that holds some time after the last fault, without a relaunch. */
+export async function checkDeferredDeletions(simulation: Simulation) {
+  const sessionIds = (await readTable(simulation, 'walk_sessions', 'id')).map(({ id }) => id)
+  for (const path of simulation.device.walk.frameStore.files.keys()) {
+    const hasSession = sessionIds.includes(path.split('/')[0])
+    simulation.assertInvariant(hasSession, `File of a deleted walk: path=${path}`)
+  }
+}
+
 /** The inspector shares the app's SQLite handle, so it would see an open transaction. */
 async function waitForCommittedState(simulation: Simulation) {
   const { clock, device } = simulation
@@ -50,11 +64,6 @@ async function waitForCommittedState(simulation: Simulation) {
 async function checkAcknowledgedData(simulation: Simulation) {
   const { history } = simulation
   const storedValues = await readStoredValues(simulation)
-  // Until first run is complete, the app sets `monitoring` itself.
-  if (!(await readKeyValues(simulation)).onboarding?.isComplete) {
-    history.untrackKey('setting/monitoring')
-    storedValues.delete('setting/monitoring')
-  }
   for (const key of new Set([...history.listKeys(), ...storedValues.keys()])) {
     const value = storedValues.get(key)
     const allowedValues = history.hasKey(key) ? history.listAllowedValues(key) : [value]
@@ -64,6 +73,9 @@ async function checkAcknowledgedData(simulation: Simulation) {
     }
     history.recordObservation(key, value)
   }
+  const { onboarding } = await readKeyValues(simulation)
+  if (!onboarding?.isComplete || simulation.erasure?.pendingDeletions.length)
+    allowMonitoringChange(simulation)
 }
 
 async function checkFrameRows(simulation: Simulation) {
