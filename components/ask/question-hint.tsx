@@ -1,6 +1,7 @@
 import { Text } from '@/components/ui/text'
 import { FieldError } from '@/components/ui/text-field'
-import { getQuestionLength, MAX_QUESTION_LENGTH } from '@/lib/replies/question-text'
+import { MAX_QUESTION_LENGTH } from '@/lib/replies/question-text'
+import { countCharacters } from '@/lib/utils/characters'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -14,7 +15,7 @@ interface QuestionHintProps {
 }
 
 export function QuestionHint({ text, wasEmptyRefused }: QuestionHintProps): ReactElement | null {
-  const length = getQuestionLength(text)
+  const length = countCharacters(text)
   const showsCounter = length >= MIN_COUNTER_LENGTH
   const lengthHint = length > MAX_QUESTION_LENGTH ? TOO_LONG_HINT : null
   const hint = wasEmptyRefused ? EMPTY_HINT : lengthHint

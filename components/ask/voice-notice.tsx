@@ -1,9 +1,9 @@
 import { Banner } from '@/components/ui/banner'
-import { Button, IconButton } from '@/components/ui/button'
+import { IconButton, type ButtonProps } from '@/components/ui/button'
+import { usePermissionAction } from '@/hooks/use-permission-action'
 import { useRuntime } from '@/hooks/use-runtime'
 import type { Notice } from '@/lib/notices'
-import { isPermitted, requiresSystemSettings } from '@/lib/permissions'
-import type { DictationPermission } from '@/lib/replies/dictation'
+import { isPermitted } from '@/lib/permissions'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, type ReactElement } from 'react'
@@ -52,60 +52,54 @@ const DOWNLOAD_FAILED_NOTICE: Notice = {
 
 export type VoiceNoticeKind = keyof typeof EXPLANATIONS
 
-interface DismissProps {
+interface VoiceNoticeProps {
+  kind: VoiceNoticeKind
   onDismiss(): void
 }
 
-export function VoiceNotice({
-  kind,
-  onDismiss,
-}: DismissProps & { kind: VoiceNoticeKind }): ReactElement {
+export function VoiceNotice({ kind, onDismiss }: VoiceNoticeProps): ReactElement {
   const { title, message } = EXPLANATIONS[kind]
+  const action = useNoticeAction({ kind, onDismiss })
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       className="max-h-60 grow-0"
-      contentContainerClassName="gap-2 px-4">
-      <Banner role="alert" severity="warning" icon={MicOff} title={title} message={message}>
+      contentContainerClassName="px-4">
+      <Banner
+        role="alert"
+        severity="warning"
+        icon={MicOff}
+        title={title}
+        message={message}
+        action={action}>
         <IconButton
           icon={X}
           label="Dismiss"
           color="warning-foreground"
           onPress={onDismiss}
-          className="-mx-2"
+          className="-m-2.5 self-start"
         />
       </Banner>
-      {kind === 'microphone' || kind === 'speechRecognition' ? (
-        <PermissionButton name={kind} onDismiss={onDismiss} />
-      ) : null}
-      {kind === 'modelMissing' ? <DownloadButton onDismiss={onDismiss} /> : null}
     </ScrollView>
   )
 }
 
-function PermissionButton({
-  name,
-  onDismiss,
-}: DismissProps & { name: DictationPermission }): ReactElement {
-  const { permissions } = useRuntime()
-  const status = useStore(permissions.store, (statuses) => statuses[name])
-  useEffect(() => {
-    if (isPermitted(status)) onDismiss()
-  }, [status, onDismiss])
-  return (
-    <Button
-      variant="outline"
-      size="compact"
-      label={requiresSystemSettings(status) ? 'Open settings' : 'Allow access'}
-      onPress={() => void permissions.requestOrOpenSettings(name)}
-    />
+/** Also calls `onDismiss` once the permission that `kind` names is granted. */
+function useNoticeAction({ kind, onDismiss }: VoiceNoticeProps): ButtonProps | undefined {
+  const { permissions, services, notices } = useRuntime()
+  const permissionName = kind === 'speechRecognition' ? kind : 'microphone'
+  const permissionAction = usePermissionAction(permissionName, 'Allow access')
+  const isResolved = useStore(
+    permissions.store,
+    (statuses) => kind === permissionName && isPermitted(statuses[permissionName])
   )
-}
 
-function DownloadButton({ onDismiss }: DismissProps): ReactElement {
-  const { services, notices } = useRuntime()
+  useEffect(() => {
+    if (isResolved) onDismiss()
+  }, [isResolved, onDismiss])
+
   function requestDownload(): void {
     onDismiss()
     notices.showNotice(DOWNLOAD_REQUESTED_NOTICE)
@@ -113,12 +107,7 @@ function DownloadButton({ onDismiss }: DismissProps): ReactElement {
       .requestModelDownload()
       .catch(() => notices.showNotice(DOWNLOAD_FAILED_NOTICE))
   }
-  return (
-    <Button
-      variant="outline"
-      size="compact"
-      label="Download speech pack"
-      onPress={requestDownload}
-    />
-  )
+
+  if (kind === 'modelMissing') return { label: 'Download speech pack', onPress: requestDownload }
+  return kind === permissionName ? permissionAction : undefined
 }

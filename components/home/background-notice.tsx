@@ -1,11 +1,9 @@
 import { Banner } from '@/components/ui/banner'
-import { Button } from '@/components/ui/button'
 import { useRuntime } from '@/hooks/use-runtime'
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 
-const REMEDIES = {
+const MESSAGES = {
   locationDisabled: 'Turn on Location Services in your phone’s Privacy & Security settings.',
   serviceFailed: 'Try again, or allow background battery use in your phone’s settings.',
   unsupported: 'This build can’t run in the background. Keep it on screen.',
@@ -20,16 +18,12 @@ export function BackgroundNotice(): ReactElement | null {
     <Banner
       severity="warning"
       title="Monitoring only while Clamour is open"
-      message={REMEDIES[limitation]}>
-      {limitation === 'serviceFailed' ? (
-        <Button
-          variant="outline"
-          size="icon"
-          icon={RotateCw}
-          label="Try again"
-          onPress={background.renewService}
-        />
-      ) : null}
-    </Banner>
+      message={MESSAGES[limitation]}
+      action={
+        limitation === 'serviceFailed'
+          ? { label: 'Try again', onPress: background.renewService }
+          : undefined
+      }
+    />
   )
 }

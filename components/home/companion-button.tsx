@@ -10,19 +10,24 @@ import { useStore } from 'zustand'
 const ALERT_DURATION_MS = 1200
 const WIDTH_FRACTION = 0.36
 const MAX_WIDTH = 160
+const COMPACT_SCALE = 0.5
 
-export function CompanionButton(): ReactElement {
+export function CompanionButton({ isCompact }: { isCompact: boolean }): ReactElement {
   const { speech } = useRuntime()
   const state = useCompanionState()
   const isVisible = useIsScreenVisible()
-  const width = Math.min(MAX_WIDTH, useViewport().textScaledWidth * WIDTH_FRACTION)
+  const width = Math.min(MAX_WIDTH, useViewport().width * WIDTH_FRACTION)
   return (
     <Pressable
       role="button"
       aria-label="Stop Pearl speaking"
       onPress={speech.cancelSpeech}
-      className="active:opacity-70">
-      <Companion state={state} width={width} isAnimated={isVisible} />
+      className="justify-end active:opacity-70">
+      <Companion
+        state={state}
+        width={isCompact ? width * COMPACT_SCALE : width}
+        isAnimated={isVisible}
+      />
     </Pressable>
   )
 }

@@ -1,7 +1,5 @@
 import { AskBar } from '@/components/ask/ask-bar'
-import { StatusButton } from '@/components/ask/status-button'
 import { BackgroundNotice } from '@/components/home/background-notice'
-import { CompanionButton } from '@/components/home/companion-button'
 import { HomeHeader } from '@/components/home/home-header'
 import { LatestRemarks } from '@/components/home/latest-remarks'
 import { ReferenceButton } from '@/components/home/reference-button'
@@ -9,6 +7,7 @@ import { SensorTiles } from '@/components/home/sensor-tiles'
 import { SpeechBubble } from '@/components/home/speech-bubble'
 import { WriteFailureNotice } from '@/components/home/write-failure-notice'
 import { PermissionNotice } from '@/components/permissions/permission-notice'
+import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { useRuntime } from '@/hooks/use-runtime'
 import { useEffect, useRef, type ReactElement } from 'react'
@@ -38,12 +37,13 @@ export function HomeScreen(): ReactElement {
           <PermissionNotice />
           <BackgroundNotice />
           <WriteFailureNotice />
-          <View className="flex-row items-start gap-2">
-            <CompanionButton />
-            <SpeechBubble />
-          </View>
+          <SpeechBubble />
           <View className="flex-row flex-wrap gap-2">
-            <StatusButton />
+            <Button
+              label="How are things now?"
+              onPress={() => void replies.requestStatus()}
+              className="grow px-2"
+            />
             <ReferenceButton />
           </View>
           <SensorTiles />

@@ -3,8 +3,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { QueryFallback } from '@/components/ui/query-fallback'
 import { Text } from '@/components/ui/text'
-import { listRemarks } from '@/db/remarks'
-import { useDatabaseQuery } from '@/hooks/use-database-query'
+import { useLatestRemarks } from '@/hooks/use-latest-remarks'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -12,9 +11,7 @@ import { View } from 'react-native'
 const LATEST_REMARK_COUNT = 20
 
 export function LatestRemarks(): ReactElement {
-  const query = useDatabaseQuery(['remarks', 'latest'], (sql) =>
-    listRemarks(sql, { limit: LATEST_REMARK_COUNT })
-  )
+  const query = useLatestRemarks(LATEST_REMARK_COUNT)
   const remarks = query.data
   return (
     <View className="-mt-2">

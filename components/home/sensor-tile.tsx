@@ -1,12 +1,12 @@
+import { LastShake } from '@/components/home/last-shake'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { useRuntime } from '@/hooks/use-runtime'
+import { useVisibleStore } from '@/hooks/use-visible-store'
 import type { Reading, ReadingName, ReadingStatus } from '@/lib/monitoring/types'
-import { useSyncExternalStore, type ComponentType, type ReactElement } from 'react'
+import type { ComponentType, ReactElement } from 'react'
 
-const STATUS_TEXTS: Record<ReadingStatus, string> = {
-  // Only the last shake is live without a value.
-  live: 'None so far',
+const STATUS_TEXTS: Record<Exclude<ReadingStatus, 'live'>, string> = {
   waiting: 'Waiting for a reading…',
   stale: 'No recent reading',
   off: 'Monitoring is off',
@@ -24,33 +24,21 @@ export interface TileDefinition {
   TileValue: ComponentType<TileValueProps>
 }
 
-/** Subscribes to its own reading alone, and only while `isVisible`. */
-export function SensorTile({
-  name,
-  label,
-  TileValue,
-  isVisible,
-}: TileDefinition & { isVisible: boolean }): ReactElement {
+export function SensorTile({ name, label, TileValue }: TileDefinition): ReactElement {
   const { store } = useRuntime().monitor
-  const { status, value, history } = useSyncExternalStore(
-    isVisible ? store.subscribe : skipSubscription,
-    () => store.getState()[name]
-  )
+  const { status, value, history } = useVisibleStore(store, (state) => state[name])
   const needsLocation = status === 'noPermission' && name === 'headingDeg'
   return (
     <Card accessible testID={`tile-${name}`} className="min-h-[88px] flex-1 gap-0.5 p-2.5 pr-2">
       <Text variant="caption">{label}</Text>
-      {value === null ? (
+      {value === null ? null : <TileValue value={value} history={history} />}
+      {/* Only the last shake is live without a value. */}
+      {value === null && status === 'live' ? <LastShake /> : null}
+      {value === null && status !== 'live' ? (
         <Text className="mt-1 font-sans-medium text-xs">
           {needsLocation ? 'Needs location access' : STATUS_TEXTS[status]}
         </Text>
-      ) : (
-        <TileValue value={value} history={history} />
-      )}
+      ) : null}
     </Card>
   )
-}
-
-function skipSubscription(): () => void {
-  return () => undefined
 }

@@ -1,10 +1,10 @@
+import { LastShake } from '@/components/home/last-shake'
 import { SensorTile, type TileDefinition, type TileValueProps } from '@/components/home/sensor-tile'
 import { CompassTape, Sparkline } from '@/components/home/sparkline'
 import { Measurement } from '@/components/ui/measurement'
 import { Text } from '@/components/ui/text'
 import { useViewport } from '@/components/ui/viewport'
 import { useCurrentTime } from '@/hooks/use-current-time'
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
 import { useRuntime } from '@/hooks/use-runtime'
 import {
   formatHeading,
@@ -27,11 +27,10 @@ const TILES: TileDefinition[] = [
   { name: 'headingDeg', label: 'Heading', TileValue: HeadingValue },
   { name: 'fieldUT', label: 'Magnetic field', TileValue: FieldValue },
   { name: 'stepsToday', label: 'Steps today', TileValue: StepsValue },
-  { name: 'accelPeakG', label: 'Last shake', TileValue: ShakeValue },
+  { name: 'accelPeakG', label: 'Last shake', TileValue: LastShake },
 ]
 
 export function SensorTiles(): ReactElement {
-  const isVisible = useIsScreenVisible()
   const fittingCount = Math.floor(useViewport().textScaledWidth / MIN_COLUMN_WIDTH)
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingCount))
   return (
@@ -39,7 +38,7 @@ export function SensorTiles(): ReactElement {
       {Array.from({ length: TILES.length / columnCount }, (_, rowIndex) => (
         <View key={rowIndex} className="flex-row gap-2">
           {TILES.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount).map((tile) => (
-            <SensorTile key={tile.name} isVisible={isVisible} {...tile} />
+            <SensorTile key={tile.name} {...tile} />
           ))}
         </View>
       ))}
@@ -101,17 +100,6 @@ function StepsValue({ value }: TileValueProps): ReactElement {
       <Text variant="caption">
         {`since ${countedSince === null ? 'midnight' : formatClockTime(countedSince)}`}
       </Text>
-    </>
-  )
-}
-
-function ShakeValue({ value }: TileValueProps): ReactElement {
-  const shakeAt = useStore(useRuntime().monitor.store, (state) => state.lastShakeAt)
-  const ageText = useCurrentTime((epochMs) => formatAge(epochMs - (shakeAt ?? epochMs)))
-  return (
-    <>
-      <Measurement value={value.toFixed(1)} unit="g" />
-      <Text variant="caption">{ageText}</Text>
     </>
   )
 }

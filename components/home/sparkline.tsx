@@ -39,6 +39,7 @@ export function Sparkline({ values, minRange }: SparklineProps): ReactElement {
         <Polyline
           points={points.join(' ')}
           fill="none"
+          vectorEffect="non-scaling-stroke"
           stroke={palette.success}
           strokeWidth={1.6}
           strokeLinejoin="round"
@@ -67,6 +68,7 @@ export function CompassTape({ headingDeg }: { headingDeg: number }): ReactElemen
             y2={HEIGHT - 1}
             stroke={palette['muted-foreground']}
             opacity={0.5}
+            vectorEffect="non-scaling-stroke"
           />
         )
       })}
@@ -77,6 +79,7 @@ export function CompassTape({ headingDeg }: { headingDeg: number }): ReactElemen
         y2={HEIGHT - 1}
         stroke={palette.success}
         strokeWidth={2}
+        vectorEffect="non-scaling-stroke"
       />
     </Svg>
   )

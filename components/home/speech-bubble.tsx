@@ -1,9 +1,11 @@
 import { ActivityPulse } from '@/components/ask/activity-pulse'
+import { CompanionButton } from '@/components/home/companion-button'
+import { isReply, useBubbleContent, type BubbleContent } from '@/components/home/use-bubble-content'
 import { RemarkBadges } from '@/components/remarks/remark-badges'
-import { WeatherAttribution } from '@/components/remarks/weather-attribution'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useViewport } from '@/components/ui/viewport'
 import { useCurrentTime } from '@/hooks/use-current-time'
 import { useIsInQuietHours } from '@/hooks/use-is-in-quiet-hours'
 import { useRuntime } from '@/hooks/use-runtime'
@@ -12,7 +14,6 @@ import { useSnoozeEnd } from '@/hooks/use-snooze-end'
 import type { LatestRemark } from '@/lib/remarks'
 import { capitalizeFirstLetter } from '@/lib/utils/format'
 import { formatAge, formatClockTime, formatMinuteOfDay } from '@/lib/utils/format-time'
-import { isYoungerThan, MINUTE_MS } from '@/lib/utils/time'
 import type { LucideIcon } from 'lucide-react-native'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import Moon from 'lucide-react-native/icons/moon'
@@ -21,19 +22,31 @@ import { useEffect, type ReactElement } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useStore } from 'zustand'
 
-const REMARK_DISPLAY_DURATION_MS = 10 * MINUTE_MS
-const LONG_TEXT_LENGTH = 70
+/** The most characters that fit beside the companion at her full size. */
+const MAX_SHORT_TEXT_LENGTH = 54
+/** The most characters that fit the widened bubble at each font size. */
+const FONT_SIZES = [
+  { maxLength: 66, className: 'text-lg' },
+  { maxLength: 112, className: 'text-base' },
+]
 
+/** The companion and her bubble. She shrinks for long text, so that the row keeps its height. */
 export function SpeechBubble(): ReactElement {
   const phase = useStore(useRuntime().replies.store, (state) => state.phase)
+  const { hasLargeText } = useViewport()
+  const content = useBubbleContent()
+  const isLong = content.text.length > MAX_SHORT_TEXT_LENGTH || isReply(content.remark)
   return (
-    <Card
-      testID="speech-bubble"
-      className="min-h-[120px] flex-1 justify-center gap-1.5 rounded-3xl rounded-tl px-3.5">
-      {phase === 'idle' ? <RemarkContent /> : null}
-      {phase === 'listening' ? <Text variant="speech">I’m listening, dear.</Text> : null}
-      {phase === 'thinking' ? <ThinkingContent /> : null}
-    </Card>
+    <View className={hasLargeText ? 'gap-1' : 'min-h-[134px] flex-row gap-2'}>
+      <CompanionButton isCompact={hasLargeText || isLong || phase === 'thinking'} />
+      <Card
+        testID="speech-bubble"
+        className={`justify-center gap-1.5 rounded-3xl px-3.5 py-2 ${hasLargeText ? 'rounded-tl' : 'flex-1 rounded-bl'}`}>
+        {phase === 'idle' ? <RemarkContent {...content} /> : null}
+        {phase === 'listening' ? <Text variant="speech">I’m listening, dear.</Text> : null}
+        {phase === 'thinking' ? <ThinkingContent /> : null}
+      </Card>
+    </View>
   )
 }
 
@@ -52,9 +65,13 @@ function QuotedQuestion({ text }: { text?: string | null }): ReactElement | null
   return text ? <Text variant="secondary" numberOfLines={2}>{`“${text}”`}</Text> : null
 }
 
-function RemarkContent(): ReactElement {
-  const { text, remark } = useBubbleContent()
+function RemarkContent({ text, remark }: BubbleContent): ReactElement {
   const caption = useCaption(remark)
+  const textLength = text.length + (remark?.questionText?.length ?? 0)
+  const fontSize = FONT_SIZES.find(({ maxLength }) => textLength <= maxLength)
+  const sizeClassName = useViewport().hasLargeText
+    ? 'text-base'
+    : (fontSize?.className ?? 'text-sm')
   const isSilencedReply = isReply(remark) && Boolean(remark?.unspokenReason)
   useEffect(() => {
     if (isSilencedReply) AccessibilityInfo.announceForAccessibility(text)
@@ -62,11 +79,11 @@ function RemarkContent(): ReactElement {
   return (
     <>
       <QuotedQuestion text={remark?.questionText} />
-      <Text variant="speech" className={text.length > LONG_TEXT_LENGTH ? 'text-base' : 'text-lg'}>
+      <Text variant="speech" className={sizeClassName}>
         {text}
       </Text>
       {caption ? (
-        <View className="flex-row flex-wrap items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
           {caption.icon ? <Icon as={caption.icon} color="primary" size={15} /> : null}
           <Text variant="caption" className="shrink">
             {caption.text}
@@ -74,32 +91,8 @@ function RemarkContent(): ReactElement {
           {remark ? <RemarkBadges remark={remark} /> : null}
         </View>
       ) : null}
-      {remark?.hasWeather ? <WeatherAttribution /> : null}
     </>
   )
-}
-
-function useBubbleContent(): { text: string; remark?: LatestRemark } {
-  const { speech, remarks, services } = useRuntime()
-  const [isMonitoring] = useSetting('monitoring')
-  const activeRequest = useStore(speech.store, (state) => state.activeRequest)
-  const remark = useStore(remarks.store, (state) => state.latestRemark)
-  const isRecent = useCurrentTime(
-    () => remark && isYoungerThan(services.clock, remark.createdAt, REMARK_DISPLAY_DURATION_MS)
-  )
-  if (activeRequest && activeRequest.id !== remark?.id) return { text: activeRequest.text }
-  if (remark && (activeRequest || (isRecent && (isMonitoring || isReply(remark))))) {
-    return { text: remark.text, remark }
-  }
-  return {
-    text: isMonitoring
-      ? 'Carry on, dear. I’ll say if anything changes.'
-      : 'Having a rest. Switch monitoring on to wake me.',
-  }
-}
-
-function isReply(remark?: LatestRemark): boolean {
-  return remark?.kind === 'answer' || remark?.kind === 'status'
 }
 
 function useCaption(remark: LatestRemark | undefined): { icon?: LucideIcon; text: string } | null {

@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/dialog'
-import { listRemarks } from '@/db/remarks'
-import { useDatabaseQuery } from '@/hooks/use-database-query'
+import { useLatestRemarks } from '@/hooks/use-latest-remarks'
 import { useRuntime } from '@/hooks/use-runtime'
 import type { Notice } from '@/lib/notices'
 import { useMutation } from '@tanstack/react-query'
@@ -16,15 +15,13 @@ const FAILURE_NOTICE: Notice = {
 export function ClearRemarksButton(): ReactElement | null {
   const { remarks, notices } = useRuntime()
   const [isConfirming, setIsConfirming] = useState(false)
-  const newestRemarkQuery = useDatabaseQuery(['remarks', 'newest'], (sql) =>
-    listRemarks(sql, { limit: 1 })
-  )
+  const hasRemarks = Boolean(useLatestRemarks(1).data?.length)
   const mutation = useMutation({
     mutationFn: () => remarks.clearRemarks(),
     onError: () => notices.showNotice(FAILURE_NOTICE),
     onSettled: () => setIsConfirming(false),
   })
-  if (!newestRemarkQuery.data?.length) return null
+  if (!hasRemarks) return null
   return (
     <>
       <Button

@@ -12,7 +12,7 @@ const CONTENT_STYLE = { paddingBottom: 16 }
 const SCROLL_ANCHORING = { disabled: true }
 
 interface DayGroupedListProps<Item> {
-  /** Newest first. */
+  /** Most recently added first. */
   items: readonly Item[]
   getEpochMs(item: Item): number
   renderEntry(entry: DayGroupEntry<Item>): ReactElement
@@ -29,10 +29,12 @@ export function DayGroupedList<Item extends { id: string }>({
   onEndReached,
 }: DayGroupedListProps<Item>): ReactElement {
   const { clock } = useRuntime().services
-  const entries = useMemo(
-    () => groupByDay(items, (item) => getLocalDayIndex(clock, getEpochMs(item))),
-    [items, clock, getEpochMs]
-  )
+  const entries = useMemo(() => {
+    const getDayIndex = (item: Item): number => getLocalDayIndex(clock, getEpochMs(item))
+    // A late delivery or a clock change interleaves days. The sort is stable within a day.
+    const sortedItems = [...items].sort((left, right) => getDayIndex(right) - getDayIndex(left))
+    return groupByDay(sortedItems, getDayIndex)
+  }, [items, clock, getEpochMs])
   return (
     <FlashList
       data={entries}

@@ -2,6 +2,7 @@ import { Badge } from '@/components/ui/badge'
 import { Icon } from '@/components/ui/icon'
 import { SwipeableRow } from '@/components/ui/swipeable-row'
 import { Text } from '@/components/ui/text'
+import { useViewport } from '@/components/ui/viewport'
 import { FrameImage } from '@/components/walk-detail/frame-image'
 import type { WalkSummary } from '@/db/walk-sessions'
 import { formatCount } from '@/lib/utils/format'
@@ -55,7 +56,8 @@ export const WalkRow = memo(function WalkRow({ summary, onDelete }: WalkRowProps
   )
 })
 
-function Thumbnail({ imagePath }: { imagePath: string | null }): ReactElement {
+function Thumbnail({ imagePath }: { imagePath: string | null }): ReactElement | null {
+  if (useViewport().hasLargeText) return null
   if (imagePath) {
     return <FrameImage imagePath={imagePath} variant="thumbnail" className={THUMBNAIL_CLASS_NAME} />
   }

@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-card"
+      className="flex-row border-t border-border bg-card px-1"
       style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
       {TABS.map(({ routeName, title, icon }) => {
         const isSelected = state.routes[state.index].name === routeName

@@ -11,10 +11,11 @@ import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
 import { useRuntime } from '@/hooks/use-runtime'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { AccessibilityInfo, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
 /** The height that a step needs without the companion, whose size follows from the remainder. */
-const CONTENT_HEIGHT = 540
+const CONTENT_HEIGHT = 510
 const MIN_COMPANION_WIDTH = 88
 const MAX_COMPANION_WIDTH = 230
 
@@ -24,7 +25,11 @@ export function OnboardingScreen(): ReactElement {
   const { pose, title, message, rows } = STEP_CONTENT[services.system.platform][step]
   const isIntroduction = step === 'introduction'
   const isVisible = useIsScreenVisible()
-  const freeHeight = useViewport().height - CONTENT_HEIGHT
+  const { height, hasLargeText } = useViewport()
+  const insets = useSafeAreaInsets()
+  const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT
+  const isShort = freeHeight < MIN_COMPANION_WIDTH
+  const isCompanionInline = isShort && !hasLargeText
   const companionWidth = Math.min(MAX_COMPANION_WIDTH, Math.max(MIN_COMPANION_WIDTH, freeHeight))
   const scrollView = useRef<ScrollView>(null)
 
@@ -42,13 +47,17 @@ export function OnboardingScreen(): ReactElement {
         alwaysBounceVertical={false}
         contentContainerClassName="grow">
         <View className="grow gap-2 px-4 pb-3">
-          <View className="grow items-center justify-center">
-            <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+          <View className={`grow gap-2 ${isCompanionInline ? 'flex-row-reverse items-end' : ''}`}>
+            <View className={isCompanionInline ? 'shrink-0' : 'grow items-center justify-center'}>
+              <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+            </View>
+            <View className={`gap-2 ${isCompanionInline ? 'flex-1' : ''}`}>
+              <Text variant="eyebrow">
+                {isIntroduction ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
+              </Text>
+              <Text variant={isShort ? 'heading' : 'display'}>{title}</Text>
+            </View>
           </View>
-          <Text variant="eyebrow">
-            {isIntroduction ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
-          </Text>
-          <Text variant={freeHeight < MIN_COMPANION_WIDTH ? 'heading' : 'display'}>{title}</Text>
           <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
           <ListCard>
             {rows.map((row) => (

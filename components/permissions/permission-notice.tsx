@@ -19,9 +19,6 @@ import { useState, type ReactElement } from 'react'
 import { Pressable } from 'react-native'
 import { useStore } from 'zustand'
 
-/** With large text the list would fill the screen, so only the dialog gives it. */
-const MIN_WIDTH_FOR_FEATURE_LIST = 280
-
 export function PermissionNotice(): ReactElement | null {
   const statuses = useStore(useRuntime().permissions.store)
   return listMissingPermissions(statuses).length > 0 ? <Notice statuses={statuses} /> : null
@@ -30,7 +27,7 @@ export function PermissionNotice(): ReactElement | null {
 function Notice({ statuses }: { statuses: PermissionStatuses }): ReactElement {
   const { platform } = useRuntime().services.system
   const [isDialogOpen, setIsDialogOpen] = useState(false)
-  const hasFeatureList = useViewport().textScaledWidth >= MIN_WIDTH_FOR_FEATURE_LIST
+  const { hasLargeText } = useViewport()
   const features = listDisabledFeatures(statuses)
   const title = `${formatCount(features.length, 'feature')} ${features.length === 1 ? 'is' : 'are'} off`
   const featureList = `${capitalizeFirstLetter(formatList(features))}.`
@@ -48,19 +45,24 @@ function Notice({ statuses }: { statuses: PermissionStatuses }): ReactElement {
         <Banner
           severity="warning"
           title={title}
-          message={hasFeatureList ? message : undefined}
-          className="min-h-11 gap-2 pr-1.5">
+          // With large text the list would fill the screen, so only the dialog gives it.
+          message={hasLargeText ? undefined : message}
+          className="min-h-11 pr-1.5">
           <Icon as={ChevronRight} color="warning-foreground" />
         </Banner>
       </Pressable>
       {isDialogOpen ? (
-        <Dialog title="Pearl needs permission" onDismiss={() => setIsDialogOpen(false)}>
+        <Dialog
+          title="Pearl needs permission"
+          onDismiss={() => setIsDialogOpen(false)}
+          actions={
+            <Button variant="outline" label="Done" onPress={() => setIsDialogOpen(false)} />
+          }>
           <ListCard className="border-0 p-0">
             {listMissingPermissions(statuses).map((name) => (
               <PermissionRow key={name} name={name} />
             ))}
           </ListCard>
-          <Button variant="outline" label="Done" onPress={() => setIsDialogOpen(false)} />
         </Dialog>
       ) : null}
     </>

@@ -17,16 +17,14 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 
 const MIN_WIDTH_FOR_ICON = 350
-const MIN_WIDTH_FOR_TRAILING_CONTROL = 280
 
 export function PermissionRow({ name }: { name: PermissionName }): ReactElement {
   const { permissions, services } = useRuntime()
   const statuses = useStore(permissions.store)
-  const { textScaledWidth } = useViewport()
+  const { textScaledWidth, hasLargeText } = useViewport()
   const request = useMutation({ mutationFn: () => permissions.requestOrOpenSettings(name) })
   const { label, icon } = PERMISSION_DISPLAY[name]
   const opensSettings = shouldOpenSettings(statuses, name)
-  const isStacked = textScaledWidth < MIN_WIDTH_FOR_TRAILING_CONTROL
 
   const control =
     statuses[name] === 'granted' ? (
@@ -47,9 +45,9 @@ export function PermissionRow({ name }: { name: PermissionName }): ReactElement 
         icon={textScaledWidth < MIN_WIDTH_FOR_ICON ? undefined : icon}
         title={label}
         description={describePermission(name, statuses, services.system.platform)}>
-        {isStacked ? null : control}
+        {hasLargeText ? null : control}
       </ListRow>
-      {isStacked ? <View className="items-start pb-3">{control}</View> : null}
+      {hasLargeText ? <View className="items-start pb-3">{control}</View> : null}
     </View>
   )
 }

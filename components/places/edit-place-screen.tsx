@@ -1,5 +1,6 @@
+import { navigateBack } from '@/components/navigation/navigate-back'
 import { DeletePlaceDialog } from '@/components/places/delete-place-dialog'
-import { PlaceForm, returnToPlaces } from '@/components/places/place-form'
+import { PlaceForm } from '@/components/places/place-form'
 import { PositionCard } from '@/components/places/position-card'
 import { Button, IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -40,7 +41,7 @@ export function EditPlaceScreen({ placeId }: { placeId: string }): ReactElement 
             icon={Trash}
             label="Delete place"
             onPress={() => setIsConfirmingDeletion(true)}
-            className="-mr-2"
+            className="-mr-2.5"
           />
         }
       />
@@ -79,7 +80,7 @@ function MissingPlaceScreen(): ReactElement {
         icon={MapPinOff}
         title="This place isn’t here"
         message="It may have been deleted.">
-        <Button variant="outline" label="Back to Places" onPress={returnToPlaces} />
+        <Button variant="outline" label="Back to Places" onPress={() => navigateBack('/places')} />
       </EmptyState>
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { BlockerNotice } from '@/components/places/blocker-notice'
+import { PlaceBlockerNotice } from '@/components/places/blocker-notice'
 import { PlaceForm } from '@/components/places/place-form'
 import { PositionCard } from '@/components/places/position-card'
 import { Button, IconButton } from '@/components/ui/button'
@@ -22,7 +22,7 @@ export function NewPlaceScreen(): ReactElement {
       onSave={center ? (details) => places.addPlace(details, center) : null}
       renderPosition={(radiusM) =>
         blocker && !center ? (
-          <BlockerNotice kind={blocker} />
+          <PlaceBlockerNotice kind={blocker} />
         ) : (
           <PositionCard center={center} fix={center} radiusM={radiusM} {...describeSearch(search)}>
             <SearchControl search={search} />

@@ -4,12 +4,8 @@ import { Text } from '@/components/ui/text'
 import { TextField, type TextFieldProps } from '@/components/ui/text-field'
 import type { PlaceDetails } from '@/db/places'
 import { EXIT_MARGIN_M } from '@/lib/detectors/place-exit'
-import {
-  countCharacters,
-  MAX_NAME_LENGTH,
-  MAX_REMINDER_LENGTH,
-  RADIUS_RANGE,
-} from '@/lib/places/schema'
+import { MAX_NAME_LENGTH, MAX_REMINDER_LENGTH, RADIUS_RANGE } from '@/lib/places/schema'
+import { countCharacters } from '@/lib/utils/characters'
 import type { ReactElement } from 'react'
 import { useController, type Control, type UseFormReturn } from 'react-hook-form'
 

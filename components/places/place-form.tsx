@@ -1,3 +1,4 @@
+import { navigateBack } from '@/components/navigation/navigate-back'
 import { DiscardGuard } from '@/components/places/discard-guard'
 import { FormScrollView } from '@/components/places/form-scroll-view'
 import { PlaceFields } from '@/components/places/place-fields'
@@ -8,7 +9,6 @@ import type { PlaceDetails } from '@/db/places'
 import { WRITE_FAILURE_NOTICE } from '@/lib/notices'
 import { placeDetailsSchema } from '@/lib/places/schema'
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { router } from 'expo-router'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { KeyboardAvoidingView, View } from 'react-native'
@@ -46,7 +46,7 @@ export function PlaceForm({
 
   // An effect, because the guard must be released before the screen can close.
   useEffect(() => {
-    if (isFinished) returnToPlaces()
+    if (isFinished) navigateBack('/places')
   }, [isFinished])
 
   const submitForm = form.handleSubmit((details) =>
@@ -56,14 +56,14 @@ export function PlaceForm({
   return (
     <Screen hasBottomInset>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ScreenHeader title={title} onBack={returnToPlaces}>
+        <ScreenHeader title={title} onBack={() => navigateBack('/places')}>
           {headerAction}
         </ScreenHeader>
         <FormScrollView>
           {renderPosition(radiusM)}
           <PlaceFields form={form} />
         </FormScrollView>
-        <View className="gap-2 px-4 pb-4 pt-2">
+        <View className="gap-2 px-4 pb-3 pt-2">
           {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
           <Button
             label="Save"
@@ -76,10 +76,4 @@ export function PlaceForm({
       <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   )
-}
-
-/** A screen that a link opened has nothing beneath it. */
-export function returnToPlaces(): void {
-  if (router.canGoBack()) router.back()
-  else router.replace('/places')
 }

@@ -1,4 +1,4 @@
-import { BlockerNotice } from '@/components/places/blocker-notice'
+import { PlaceBlockerNotice } from '@/components/places/blocker-notice'
 import { DeletePlaceDialog } from '@/components/places/delete-place-dialog'
 import { PlaceRow } from '@/components/places/place-row'
 import { Text } from '@/components/ui/text'
@@ -30,7 +30,7 @@ export function PlaceList({ places }: { places: readonly Place[] }): ReactElemen
             <Text className="text-muted-foreground">
               Pearl speaks up when you leave one of these.
             </Text>
-            {noticeKind ? <BlockerNotice kind={noticeKind} /> : null}
+            {noticeKind ? <PlaceBlockerNotice kind={noticeKind} /> : null}
           </View>
         }
         renderItem={({ item: place }) => (
@@ -38,7 +38,7 @@ export function PlaceList({ places }: { places: readonly Place[] }): ReactElemen
             <PlaceRow
               place={place}
               position={position}
-              isWatched={blocker === null}
+              isMonitored={blocker === null}
               onDelete={() => setPlaceToDelete(place)}
             />
           </View>

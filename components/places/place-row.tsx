@@ -12,9 +12,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-/** Below this width the badge moves under the text. */
-const MIN_INLINE_BADGE_WIDTH = 280
-
 const BADGES = {
   inside: <Badge label="Here" tone="success" />,
   outside: <Badge label="Away" />,
@@ -25,29 +22,31 @@ interface PlaceRowProps {
   place: Place
   position: Coordinates | null
   /** False while detection is off and `place.insideState` is therefore out of date. */
-  isWatched: boolean
+  isMonitored: boolean
   onDelete(): void
 }
 
-export function PlaceRow({ place, position, isWatched, onDelete }: PlaceRowProps): ReactElement {
+export function PlaceRow({ place, position, isMonitored, onDelete }: PlaceRowProps): ReactElement {
   const { id, name, radiusM, reminderText } = place
-  const insideState = isWatched ? place.insideState : 'unknown'
-  const isBadgeInline = useViewport().textScaledWidth >= MIN_INLINE_BADGE_WIDTH
+  const insideState = isMonitored ? place.insideState : 'unknown'
+  const { hasLargeText } = useViewport()
   return (
     <SwipeableRow
       itemId={id}
       testID="place-row"
       onPress={() => router.navigate(`/place/${id}`)}
       onDelete={onDelete}>
-      <View className="-m-1">
-        <RadarGlyph
-          radiusM={radiusM}
-          offset={position && isWatched ? computeDisplacement(place, position) : null}
-          isInside={insideState === 'inside'}
-        />
-      </View>
-      <View className={`flex-1 gap-2 ${isBadgeInline ? 'flex-row items-center' : 'items-start'}`}>
-        <View className={isBadgeInline ? 'flex-1' : 'self-stretch'}>
+      {hasLargeText ? null : (
+        <View className="-m-1">
+          <RadarGlyph
+            radiusM={radiusM}
+            offset={position && isMonitored ? computeDisplacement(place, position) : null}
+            isInside={insideState === 'inside'}
+          />
+        </View>
+      )}
+      <View className={`flex-1 gap-2 ${hasLargeText ? 'items-start' : 'flex-row items-center'}`}>
+        <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
           <Text variant="label">{name}</Text>
           <Text variant="secondary" numberOfLines={2}>
             {reminderText === '' ? `${radiusM} m` : `${radiusM} m · ${reminderText}`}

@@ -1,4 +1,4 @@
-import { BlockerNotice } from '@/components/places/blocker-notice'
+import { PlaceBlockerNotice } from '@/components/places/blocker-notice'
 import { PlaceList } from '@/components/places/place-list'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -9,7 +9,6 @@ import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 
 export function PlacesScreen(): ReactElement {
@@ -22,7 +21,7 @@ export function PlacesScreen(): ReactElement {
         icon={Plus}
         label="Add where I am"
         onPress={() => router.navigate('/place/new')}
-        className="mx-4 mb-4 mt-2"
+        className="mx-4 mb-3 mt-2"
       />
     </Screen>
   )
@@ -31,15 +30,11 @@ export function PlacesScreen(): ReactElement {
 function EmptyPlaceList(): ReactElement {
   const blocker = useLocationBlocker()
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-4">
-      {blocker ? <BlockerNotice kind={blocker} /> : null}
-      <View className="w-full max-w-[330px] grow self-center">
-        <EmptyState
-          icon={MapPin}
-          title="No places yet — add where you are"
-          message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
-        />
-      </View>
-    </ScrollView>
+    <EmptyState
+      header={blocker ? <PlaceBlockerNotice kind={blocker} /> : null}
+      icon={MapPin}
+      title="No places yet — add where you are"
+      message="Pearl speaks up when you leave a place, and can remind you what to take. Places stay on this phone."
+    />
   )
 }

@@ -1,6 +1,5 @@
 import { RemarkBadges } from '@/components/remarks/remark-badges'
 import { REMARK_KIND_DISPLAY } from '@/components/remarks/remark-kinds'
-import { WeatherAttribution } from '@/components/remarks/weather-attribution'
 import { IconButton } from '@/components/ui/button'
 import { Separator } from '@/components/ui/card'
 import { mergeClassNames } from '@/components/ui/class-names'
@@ -13,7 +12,7 @@ import { formatSignedNumber } from '@/lib/utils/format'
 import { formatClockTime } from '@/lib/utils/format-time'
 import { getLocalDayIndex } from '@/lib/utils/time'
 import { format } from 'date-fns/format'
-import Square from 'lucide-react-native/icons/square'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { memo, type ReactElement } from 'react'
@@ -22,7 +21,7 @@ import { useStore } from 'zustand'
 
 const UNSPOKEN_REASON_TEXTS: Record<UnspokenReason, string> = {
   quietHours: 'Quiet hours',
-  snoozed: 'Snoozed',
+  snoozed: 'Hushed',
   travelling: 'Travelling',
   queueOverflow: 'Too many at once',
   audioUnavailable: 'Audio unavailable',
@@ -65,9 +64,9 @@ export const RemarkRow = memo(function RemarkRow({
         isLast && 'rounded-b-2xl border-b'
       )}>
       {isFirst ? null : <Separator className="mx-3" />}
-      <View className="flex-row items-start py-3 pl-3">
+      <View className="flex-row items-start gap-2.5 py-3 pl-3">
         <IconTile as={icon} />
-        <View className="ml-2.5 flex-1 gap-0.5">
+        <View className="flex-1 gap-0.5">
           {remark.questionText ? (
             <Text variant="secondary">{`“${remark.questionText}”`}</Text>
           ) : null}
@@ -77,7 +76,6 @@ export const RemarkRow = memo(function RemarkRow({
             <RemarkBadges remark={remark} />
             {remark.unspokenReason ? <UnspokenLabel reason={remark.unspokenReason} /> : null}
           </View>
-          {remark.hasWeather ? <WeatherAttribution /> : null}
         </View>
         <PlayButton remark={remark} />
       </View>
@@ -89,7 +87,9 @@ function UnspokenLabel({ reason }: { reason: UnspokenReason }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <Icon as={VolumeX} color="muted-foreground" size={13} />
-      <Text variant="caption">{UNSPOKEN_REASON_TEXTS[reason]}</Text>
+      <Text variant="caption" className="shrink">
+        {UNSPOKEN_REASON_TEXTS[reason]}
+      </Text>
     </View>
   )
 }
@@ -99,11 +99,11 @@ function PlayButton({ remark }: { remark: Remark }): ReactElement {
   const isPlaying = useStore(speech.store, (state) => state.activeRequest?.id === remark.id)
   return (
     <IconButton
-      icon={isPlaying ? Square : Volume2}
+      icon={isPlaying ? CircleStop : Volume2}
       label={isPlaying ? 'Stop playing' : 'Play again'}
       color={isPlaying ? 'primary' : 'muted-foreground'}
       onPress={() => (isPlaying ? speech.cancelSpeech() : speech.playImmediately(remark))}
-      className="-my-1"
+      className="-my-1 -ml-2.5"
     />
   )
 }

@@ -9,12 +9,13 @@ export function WeatherAttribution(): ReactElement {
   return (
     <Pressable
       role="link"
+      aria-label="Weather data by Open-Meteo.com"
       hitSlop={{ top: 14, bottom: 14 }}
-      // Rejects only when no browser is installed, and the label already gives the address.
+      // Rejects only when no browser is installed.
       onPress={() => void Linking.openURL(PROVIDER_URL).catch(() => undefined)}
-      className="self-start active:opacity-70">
+      className="active:opacity-70">
       <Text variant="caption" className="underline">
-        Weather data by Open-Meteo.com
+        Open-Meteo
       </Text>
     </Pressable>
   )

@@ -2,6 +2,7 @@ import { SettingCard } from '@/components/settings/setting-card'
 import { Badge } from '@/components/ui/badge'
 import { Switch } from '@/components/ui/switch'
 import { Text } from '@/components/ui/text'
+import { FieldError } from '@/components/ui/text-field'
 import { usePalette } from '@/components/ui/theme'
 import { useDeviceViews } from '@/hooks/use-device-views'
 import { useIsInQuietHours } from '@/hooks/use-is-in-quiet-hours'
@@ -80,9 +81,9 @@ function QuietHoursForm(storedHours: QuietHours): ReactElement {
         </View>
       ))}
       {errorMessage ? (
-        <Text role="alert" variant="secondary" className="text-destructive">
-          {`${errorMessage} For now they stay ${formatQuietHours(storedHours)}.`}
-        </Text>
+        <FieldError
+          message={`${errorMessage} For now they stay ${formatQuietHours(storedHours)}.`}
+        />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="secondary" className="shrink text-foreground">

@@ -2,8 +2,8 @@ import { SettingCard } from '@/components/settings/setting-card'
 import { SettingSlider } from '@/components/settings/setting-slider'
 import { Button } from '@/components/ui/button'
 import { useRuntime } from '@/hooks/use-runtime'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
@@ -19,7 +19,7 @@ export function VoiceCard(): ReactElement {
       <Button
         variant="muted"
         size="compact"
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? CircleStop : Play}
         label={isPlaying ? 'Stop the sample' : 'Play a sample'}
         onPress={() => (isPlaying ? speech.cancelSpeech() : speech.playImmediately(SAMPLE_REQUEST))}
         className="mt-1"

@@ -17,7 +17,9 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   const classNames = TONE_CLASS_NAMES[tone]
   return (
     <View className={`rounded-md px-1.5 py-0.5 ${classNames.container}`}>
-      <Text className={`font-mono text-xs ${classNames.text}`}>{label}</Text>
+      <Text maxFontSizeMultiplier={1.75} className={`font-mono text-xs ${classNames.text}`}>
+        {label}
+      </Text>
     </View>
   )
 }

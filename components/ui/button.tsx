@@ -3,6 +3,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { usePalette } from '@/components/ui/theme'
 import type { ColorName } from '@/components/ui/tokens'
+import { useViewport } from '@/components/ui/viewport'
 import { cva } from 'class-variance-authority'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
@@ -28,7 +29,7 @@ const getButtonClassName = cva('flex-row items-center justify-center gap-2 activ
       link: '',
     },
     size: {
-      regular: 'min-h-12 rounded-xl px-4 py-2',
+      regular: 'min-h-12 max-w-full rounded-xl px-4 py-2',
       compact: 'min-h-11 min-w-11 rounded-xl px-3 py-1',
       icon: 'size-11 rounded-full',
     },
@@ -36,7 +37,7 @@ const getButtonClassName = cva('flex-row items-center justify-center gap-2 activ
   },
 })
 
-interface ButtonProps extends Omit<PressableProps, 'children' | 'style'> {
+export interface ButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string
   icon?: LucideIcon
   variant?: keyof typeof CONTENT_COLORS
@@ -60,6 +61,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const contentColor = usePalette()[color]
   const isFilled = variant === 'primary' || variant === 'destructive'
+  const showsIcon = !useViewport().hasLargeText || size === 'icon'
   return (
     <Pressable
       role="button"
@@ -72,7 +74,9 @@ export function Button({
       )}
       {...props}>
       {isBusy ? <ActivityIndicator aria-hidden color={contentColor} /> : null}
-      {icon && !isBusy ? <Icon as={icon} color={color} size={size === 'icon' ? 21 : 18} /> : null}
+      {icon && showsIcon && !isBusy ? (
+        <Icon as={icon} color={color} size={size === 'icon' ? 21 : 18} />
+      ) : null}
       {size === 'icon' ? null : (
         <Text
           style={{ color: contentColor }}

@@ -1,3 +1,4 @@
+import { Companion } from '@/components/brand/companion'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import type { LucideIcon } from 'lucide-react-native'
@@ -8,24 +9,36 @@ interface EmptyStateProps {
   icon: LucideIcon
   title: string
   message: string
+  /** Shown at the top, and scrolled with the rest. */
+  header?: ReactNode
   /** The action to take next. */
   children?: ReactNode
 }
 
 /** Fills the remaining height of a screen that has nothing to list. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  header,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerClassName="grow items-center justify-center gap-2 px-8 py-6">
-      <View className="mb-2 size-20 items-center justify-center rounded-full border border-border bg-card">
-        <Icon as={icon} color="primary" size={32} />
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-4">
+      {header}
+      <View className="w-full max-w-xs grow items-center justify-center gap-2 self-center px-3 py-6">
+        <View className="mb-1 flex-row items-start">
+          <Companion state="listening" width={112} isAnimated={false} />
+          <View className="size-14 items-center justify-center rounded-3xl rounded-bl border border-border bg-card">
+            <Icon as={icon} color="primary" size={26} />
+          </View>
+        </View>
+        <Text variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text className="mb-3 text-center text-muted-foreground">{message}</Text>
+        {children}
       </View>
-      <Text variant="heading" className="text-center">
-        {title}
-      </Text>
-      <Text className="mb-3 text-center text-muted-foreground">{message}</Text>
-      {children}
     </ScrollView>
   )
 }

@@ -3,6 +3,8 @@ import { useEffect, useId, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, Keyboard, Platform, View } from 'react-native'
 import { create } from 'zustand'
 
+/** The `onDismiss` of each open overlay by portal name, in the order of opening. */
+const dismissHandlers = new Map<string, () => void>()
 const useOverlayCount = create(() => 0)
 
 interface OverlayProps {
@@ -23,20 +25,16 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const portalName = useId()
 
-  useEffect(() => {
-    Keyboard.dismiss()
-    useOverlayCount.setState((overlayCount) => overlayCount + 1)
-    return () => useOverlayCount.setState((overlayCount) => overlayCount - 1)
-  }, [])
+  useEffect(() => void dismissHandlers.set(portalName, onDismiss), [portalName, onDismiss])
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onDismiss])
+    Keyboard.dismiss()
+    useOverlayCount.setState(dismissHandlers.size)
+    return () => {
+      dismissHandlers.delete(portalName)
+      useOverlayCount.setState(dismissHandlers.size)
+    }
+  }, [portalName])
 
   return (
     <Portal name={portalName}>
@@ -55,6 +53,16 @@ export function Overlay({
 /** Hosts overlays above `children`, which screen readers skip while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useOverlayCount((overlayCount) => overlayCount > 0)
+
+  useEffect(() => {
+    if (!isCovered || Platform.OS !== 'android') return undefined
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissTopOverlay()
+      return true
+    })
+    return () => subscription.remove()
+  }, [isCovered])
+
   return (
     <>
       <View aria-hidden={isCovered} collapsable={false} className="flex-1">
@@ -63,4 +71,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <PortalHost />
     </>
   )
+}
+
+export function dismissTopOverlay(): void {
+  Array.from(dismissHandlers.values()).at(-1)?.()
 }

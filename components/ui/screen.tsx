@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/button'
-import { Text } from '@/components/ui/text'
+import { MAX_HEADLINE_SCALE, Text } from '@/components/ui/text'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
@@ -50,7 +50,11 @@ export function ScreenHeader({
       ) : null}
       <View className="flex-1">
         <Text variant={onBack ? 'heading' : 'title'}>{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {children}
     </View>

@@ -1,7 +1,8 @@
 import { mergeClassNames } from '@/components/ui/class-names'
+import { TextRendererContext } from '@/components/ui/text-renderer'
 import { cva, type VariantProps } from 'class-variance-authority'
-import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { useContext, type ReactElement } from 'react'
+import type { TextProps as NativeTextProps } from 'react-native'
 
 const getTextClassName = cva('text-foreground', {
   variants: {
@@ -22,16 +23,17 @@ const getTextClassName = cva('text-foreground', {
   defaultVariants: { variant: 'body' },
 })
 
-export type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>
+type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>
 
 /** Headlines are already large, so they scale less than body text, as both platforms' own do. */
-const MAX_HEADLINE_SCALE = 1.4
+export const MAX_HEADLINE_SCALE = 1.4
 const MAX_BODY_SCALE = 2
 
 export function Text({ variant, className, ...props }: TextProps): ReactElement {
+  const { PlatformText } = useContext(TextRendererContext)
   const isHeadline = variant === 'display' || variant === 'title' || variant === 'heading'
   return (
-    <NativeText
+    <PlatformText
       role={isHeadline || variant === 'section' ? 'heading' : undefined}
       maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : MAX_BODY_SCALE}
       className={mergeClassNames(getTextClassName({ variant }), className)}

@@ -1,5 +1,5 @@
 import { Banner } from '@/components/ui/banner'
-import { FilterChips } from '@/components/ui/filter-chips'
+import { FilterChips } from '@/components/ui/chips'
 import { Text } from '@/components/ui/text'
 import { useViewport } from '@/components/ui/viewport'
 import { FrameCard } from '@/components/walk-detail/frame-card'

@@ -1,3 +1,4 @@
+import { navigateBack } from '@/components/navigation/navigate-back'
 import { Button, IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { QueryFallback } from '@/components/ui/query-fallback'
@@ -22,7 +23,7 @@ export function WalkDetailScreen(): ReactElement {
       <ScreenHeader
         title={detail ? formatWalkTitle(detail.summary.startedAt) : 'Walk'}
         subtitle={detail ? formatWalkPeriod(detail.summary) : undefined}
-        onBack={closeScreen}>
+        onBack={() => navigateBack(WALK_LOG_PATH)}>
         {detail ? <DeleteButton summary={detail.summary} /> : null}
       </ScreenHeader>
       {detail === undefined ? <QueryFallback query={query} subject="this walk" /> : null}
@@ -49,16 +50,10 @@ function DeleteButton({ summary }: { summary: WalkSummary }): ReactElement {
       {isConfirming ? (
         <DeleteWalkDialog
           summary={summary}
-          onConfirm={closeScreen}
+          onConfirm={() => navigateBack(WALK_LOG_PATH)}
           onCancel={() => setIsConfirming(false)}
         />
       ) : null}
     </>
   )
-}
-
-/** After a deep link there is no previous screen. */
-function closeScreen(): void {
-  if (router.canGoBack()) router.back()
-  else router.replace(WALK_LOG_PATH)
 }

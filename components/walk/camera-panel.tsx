@@ -16,8 +16,7 @@ const PREVIEW_ASPECT_RATIO = 3 / 4
 const SCREEN_PADDING = 16
 /** The share of the clipped height that comes off the top, which is mostly sky. */
 const TOP_CLIP_FRACTION = 0.7
-/** With larger text, the banner and labels can need more height than the preview has. */
-const MIN_WIDTH_FOR_HEIGHT_LIMIT = 280
+const LARGE_TEXT_MIN_HEIGHT = 300
 
 const PAUSED_STATUS = {
   icon: Pause,
@@ -45,15 +44,14 @@ export const CameraPanel = memo(function CameraPanel({
 }: CameraPanelProps): ReactElement {
   const { CameraPreview } = useDeviceViews()
   const isCameraAvailable = useStore(useRuntime().walk.store, (state) => state.isCameraAvailable)
-  const { width, textScaledWidth } = useViewport()
+  const { width, hasLargeText } = useViewport()
   const previewHeight = (width - 2 * SCREEN_PADDING) / PREVIEW_ASPECT_RATIO
   const isCovered = isPaused || !isCameraAvailable
   return (
     <View
       className="min-h-48 grow justify-between gap-2 overflow-hidden rounded-3xl bg-muted p-2.5"
-      style={{
-        maxHeight: textScaledWidth < MIN_WIDTH_FOR_HEIGHT_LIMIT ? undefined : previewHeight,
-      }}>
+      // With large text, the banner and labels can need more height than the preview has.
+      style={hasLargeText ? { minHeight: LARGE_TEXT_MIN_HEIGHT } : { maxHeight: previewHeight }}>
       <View
         className="absolute inset-x-0"
         style={{

@@ -21,7 +21,7 @@ export function HazardBanner(): ReactElement {
           severity="warning"
           title={headline}
           message="Approximate. Distance isn’t measured."
-          className="gap-2 px-2.5 py-2"
+          className="px-2.5 py-2"
         />
       ) : (
         <PreviewLabel icon={ScanEye} text="Looking ahead. Hints are approximate." />

@@ -1,7 +1,7 @@
 import { Companion } from '@/components/brand/companion'
 import { Card } from '@/components/ui/card'
 import { SliderField } from '@/components/ui/slider-field'
-import { Text } from '@/components/ui/text'
+import { MAX_HEADLINE_SCALE, Text } from '@/components/ui/text'
 import { IntervalIllustration } from '@/components/walk/interval-illustration'
 import { useSetting } from '@/hooks/use-setting'
 import { SETTING_RANGES } from '@/lib/settings'
@@ -14,7 +14,10 @@ export function IntervalCard({ isAnimated }: { isAnimated: boolean }): ReactElem
   return (
     <Card className="overflow-hidden p-0">
       <View className="bg-muted">
-        <Text variant="speech" className="z-10 -mb-9 px-4 pt-4">
+        <Text
+          variant="speech"
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          className="z-10 -mb-9 px-4 pt-4">
           {'Off for a stroll, dear?\nI’ll take the pictures.'}
         </Text>
         <IntervalIllustration intervalM={intervalM} />

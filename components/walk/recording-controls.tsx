@@ -2,9 +2,9 @@ import { Button } from '@/components/ui/button'
 import { useRuntime } from '@/hooks/use-runtime'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -23,7 +23,7 @@ export const RecordingControls = memo(function RecordingControls({
     },
   })
   return (
-    <View className="flex-row gap-2 px-4 pb-3 pt-2.5">
+    <View className="flex-row gap-2 px-4 pb-3 pt-2">
       <Button
         variant="outline"
         icon={isPaused ? Play : Pause}
@@ -32,7 +32,7 @@ export const RecordingControls = memo(function RecordingControls({
         className="min-w-[40%] px-2"
       />
       <Button
-        icon={Square}
+        icon={CircleStop}
         label="Stop"
         isBusy={stopMutation.isPending}
         onPress={() => stopMutation.mutate()}

@@ -35,7 +35,7 @@ export function RecordingStatistics({ activeWalk }: { activeWalk: ActiveWalk }):
           />
         </View>
         <Text variant="caption" className="min-w-28 text-right">
-          {`Next frame in ${Math.ceil(distanceToNextFrameM)} m`}
+          {`Next frame in ${Math.max(1, Math.round(distanceToNextFrameM))} m`}
         </Text>
       </View>
     </Card>

@@ -2,11 +2,13 @@ import { Badge } from '@/components/ui/badge'
 import { ScreenHeader } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useViewport } from '@/components/ui/viewport'
+import { WalkBlockerNotice } from '@/components/walk/blocker-notice'
 import { CameraPanel } from '@/components/walk/camera-panel'
 import { GpsBadge } from '@/components/walk/gps-badge'
 import { LatestFrames } from '@/components/walk/latest-frames'
 import { RecordingControls } from '@/components/walk/recording-controls'
 import { RecordingStatistics } from '@/components/walk/recording-statistics'
+import { useLocationBlocker } from '@/hooks/use-place-blockers'
 import { formatTimer } from '@/lib/walk-display/format'
 import { getGpsQuality } from '@/lib/walk-display/gps-quality'
 import type { ActiveWalk } from '@/lib/walk/types'
@@ -28,17 +30,21 @@ export function RecordingView({
   isCameraActive,
 }: RecordingViewProps): ReactElement {
   const { isPaused, durationMs, sessionId } = activeWalk
-  const showsLatestFrames = useViewport().height >= MIN_HEIGHT_FOR_LATEST_FRAMES
+  const { height, hasLargeText } = useViewport()
+  const showsLatestFrames = height >= MIN_HEIGHT_FOR_LATEST_FRAMES
+  const blocker = useLocationBlocker()
   return (
     <>
       <ScreenHeader title="Walk">
-        <View className="max-w-[65%] flex-row flex-wrap items-center justify-end gap-x-2">
-          <View
-            className={`size-2 rounded-full ${isPaused ? 'bg-muted-foreground' : 'bg-primary'}`}
-          />
-          <Text role="timer" className="font-mono">
-            {formatTimer(durationMs)}
-          </Text>
+        <View className={hasLargeText ? 'items-end' : 'flex-row items-center gap-2'}>
+          <View className="flex-row items-center gap-2">
+            <View
+              className={`size-2 rounded-full ${isPaused ? 'bg-muted-foreground' : 'bg-primary'}`}
+            />
+            <Text role="timer" className="font-mono">
+              {formatTimer(durationMs)}
+            </Text>
+          </View>
           {isPaused ? <Badge label="Paused" /> : <GpsBadge accuracyM={accuracyM} />}
         </View>
       </ScreenHeader>
@@ -46,6 +52,7 @@ export function RecordingView({
         tabIndex={0}
         alwaysBounceVertical={false}
         contentContainerClassName="grow gap-2.5 px-4">
+        {blocker ? <WalkBlockerNotice blocker={blocker} /> : null}
         <CameraPanel
           isActive={isCameraActive}
           isPaused={isPaused}

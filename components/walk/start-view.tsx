@@ -1,11 +1,12 @@
 import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
 import { ScreenHeader } from '@/components/ui/screen'
+import { WalkBlockerNotice } from '@/components/walk/blocker-notice'
 import { GpsBadge } from '@/components/walk/gps-badge'
 import { InterruptedWalkNotice } from '@/components/walk/interrupted-walk-notice'
 import { IntervalCard } from '@/components/walk/interval-card'
 import { StartNotes } from '@/components/walk/start-notes'
-import { StartPrompt } from '@/components/walk/start-prompt'
-import { StartWalkButton } from '@/components/walk/start-walk-button'
+import { useStartAction } from '@/components/walk/use-start-action'
 import { useCurrentTime } from '@/hooks/use-current-time'
 import { useIsInQuietHours } from '@/hooks/use-is-in-quiet-hours'
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
@@ -26,6 +27,7 @@ export function StartView({ accuracyM }: { accuracyM: number | null }): ReactEle
   const isVisible = useIsScreenVisible()
   const isInQuietHours = useIsInQuietHours()
   const blocker = useStartBlocker()
+  const startAction = useStartAction()
   const isBlocked = blocker !== null && blocker !== 'alreadyRecording'
 
   useEffect(() => {
@@ -38,7 +40,7 @@ export function StartView({ accuracyM }: { accuracyM: number | null }): ReactEle
         {isBlocked ? null : <GpsBadge accuracyM={accuracyM} />}
       </ScreenHeader>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-1">
-        {isBlocked ? <StartPrompt blocker={blocker} /> : <ResumeOffer />}
+        {isBlocked ? <WalkBlockerNotice blocker={blocker} /> : <ResumeOffer />}
         {isInQuietHours ? (
           <Banner
             severity="info"
@@ -51,7 +53,7 @@ export function StartView({ accuracyM }: { accuracyM: number | null }): ReactEle
         <StartNotes accuracyM={accuracyM} showsGps={!isBlocked} />
       </ScrollView>
       <View className="px-4 pb-3 pt-2">
-        <StartWalkButton icon={Footprints} label="Start" disabled={isBlocked} />
+        <Button icon={Footprints} label="Start" disabled={isBlocked} {...startAction} />
       </View>
     </>
   )

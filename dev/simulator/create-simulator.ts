@@ -3,6 +3,7 @@ import { playBrowserAudio } from '@/dev/simulator/browser-audio'
 import { createBrowserClock } from '@/dev/simulator/browser-clock'
 import { openBrowserDatabase } from '@/dev/simulator/browser-database'
 import { createSimulatedCamera, type SimulatedCamera } from '@/dev/simulator/camera'
+import { setUpKeyboard } from '@/dev/simulator/keyboard'
 import { persistStore, persistValue } from '@/dev/simulator/persistence'
 import { setUpPermissions } from '@/dev/simulator/permissions'
 import { createTimeDriver, type TimeDriver } from '@/dev/simulator/time-driver'
@@ -41,6 +42,7 @@ export function createSimulator(): Simulator {
   persistStore('sensors', device.sensors.store)
   persistStore('system', device.system.store, ({ isOnline }) => ({ isOnline }))
   setUpPermissions(device)
+  setUpKeyboard(device)
 
   const world = createWorld(clock, persistValue('world', (): WorldState => world.state) ?? {})
   world.addSampleSink(device.sensors.emitSample)

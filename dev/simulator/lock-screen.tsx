@@ -20,14 +20,18 @@ const WAVES = [
 ]
 
 /** Covers the phone while the app is in the background. */
-export function LockScreen(): ReactElement | null {
+export function LockScreen(): ReactElement {
   const { clock, system } = useSimulator().device
-  const { isForeground, isServiceRunning, notifications } = useStore(system.store)
+  const { isServiceRunning, notifications } = useStore(system.store)
   const timeText = usePolledValue(() => formatClockTime(clock.getEpochMs()))
   const dateText = usePolledValue(() => format(clock.getEpochMs(), 'EEEE d MMMM'))
-  if (isForeground) return null
   return (
-    <ThemeRoot scheme="dark" role="dialog" aria-label="Lock screen" className="absolute inset-0">
+    <ThemeRoot
+      scheme="dark"
+      role="dialog"
+      aria-label="Lock screen"
+      aria-modal
+      className="absolute inset-0">
       <Wallpaper />
       <View className="items-center gap-1 pb-6 pt-12">
         <Icon as={Lock} />

@@ -1,8 +1,9 @@
 import { EmptyState } from '@/components/ui/empty-state'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { LockScreen } from '@/dev/simulator/lock-screen'
-import { PermissionOverlay } from '@/dev/simulator/permissions/permission-overlay'
+import { ThemeRoot } from '@/components/ui/theme'
+import { SystemOverlay } from '@/dev/simulator/system-overlay'
+import { TextSizeProvider } from '@/dev/simulator/text-size'
 import { usePolledValue, useSimulator } from '@/dev/simulator/use-simulator'
 import { lightFormat } from 'date-fns/lightFormat'
 import AppWindow from 'lucide-react-native/icons/app-window'
@@ -27,11 +28,12 @@ export function PhoneFrame({ onOpenPanel, children }: PhoneFrameProps): ReactEle
     <View
       role="main"
       aria-label="Phone"
-      className="size-full overflow-hidden bg-background md:max-h-[864px] md:w-[410px] md:rounded-[46px] md:border-[10px] md:border-[#0C0A09] md:shadow-2xl">
+      className="group size-full overflow-hidden bg-background md:max-h-[864px] md:w-[410px] md:rounded-[46px] md:border-[10px] md:border-[#0C0A09] md:shadow-2xl md:outline md:outline-2 md:outline-[#4A423D]">
       <StatusBar onOpenPanel={onOpenPanel} />
-      <View className="flex-1 overflow-hidden">
+      {/* A phone has neither scroll anchoring nor scrollbars that take up width. */}
+      <View className="flex-1 overflow-hidden [&_*]:[overflow-anchor:none] [&_*]:[scrollbar-width:none]">
         {hasDatabaseLock ? (
-          children
+          <TextSizeProvider>{children}</TextSizeProvider>
         ) : (
           <EmptyState
             icon={AppWindow}
@@ -40,8 +42,7 @@ export function PhoneFrame({ onOpenPanel, children }: PhoneFrameProps): ReactEle
           />
         )}
       </View>
-      <PermissionOverlay />
-      <LockScreen />
+      <SystemOverlay />
     </View>
   )
 }
@@ -50,8 +51,14 @@ function StatusBar({ onOpenPanel }: Pick<PhoneFrameProps, 'onOpenPanel'>): React
   const { clock, system } = useSimulator().device
   const timeText = usePolledValue(() => lightFormat(clock.getEpochMs(), 'H:mm'))
   const { isOnline, isBatteryLow } = useStore(system.store)
+  // The frame viewer asks for a light status bar, which expo-status-bar ignores in a browser.
+  const isViewerOpen = usePolledValue(
+    () => document.querySelector('[aria-label="Frame viewer"]') !== null
+  )
   return (
-    <View className="h-8 flex-row items-center justify-between px-4 md:h-10 md:px-7 md:pt-2">
+    <ThemeRoot
+      scheme={isViewerOpen ? 'dark' : undefined}
+      className="h-8 flex-row items-center justify-between bg-background px-4 md:h-10 md:px-7 md:pt-2">
       <Text className="w-14 font-sans-semibold">{timeText}</Text>
       <Pressable
         role="button"
@@ -65,6 +72,9 @@ function StatusBar({ onOpenPanel }: Pick<PhoneFrameProps, 'onOpenPanel'>): React
         <Icon as={isOnline ? Wifi : Plane} size={16} />
         <Icon as={isBatteryLow ? BatteryLow : BatteryFull} />
       </View>
-    </View>
+      {isViewerOpen ? null : (
+        <View className="pointer-events-none absolute inset-0 group-has-[[aria-modal]]:bg-scrim" />
+      )}
+    </ThemeRoot>
   )
 }

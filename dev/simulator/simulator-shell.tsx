@@ -36,15 +36,15 @@ export function SimulatorShell({ simulator, children }: SimulatorShellProps): Re
   if (!areFontsSettled) return null
   return (
     <SimulatorContext value={simulator}>
-      <ThemeRoot className="flex-1 flex-row bg-muted">
-        <View className="flex-1 flex-row items-center justify-center gap-6 md:flex-none md:grow md:p-5">
+      <ThemeRoot className="flex-1 flex-row bg-muted [&_svg]:shrink-0">
+        <View className="flex-1 flex-row items-center justify-center gap-6 md:flex-none md:grow md:px-5 md:py-2.5">
           <View className="hidden lg:flex">
             <WatchFrame />
           </View>
           <PhoneFrame onOpenPanel={() => setIsPanelOpen(true)}>{children}</PhoneFrame>
         </View>
         <View
-          className={`absolute inset-0 border-border bg-background md:relative md:flex md:max-w-[820px] md:grow-[100] md:basis-0 md:border-l ${isPanelOpen ? 'flex' : 'hidden'}`}>
+          className={`absolute inset-0 border-border bg-background md:relative md:flex md:max-w-[1100px] md:grow-[100] md:basis-0 md:border-l ${isPanelOpen ? 'flex' : 'hidden'}`}>
           <ControlPanel onClose={() => setIsPanelOpen(false)} />
         </View>
       </ThemeRoot>

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import type { SingleChoiceProps } from '@/components/ui/filter-chips'
+import type { SingleChoiceProps } from '@/components/ui/chips'
 import { Icon } from '@/components/ui/icon'
 import { Switch } from '@/components/ui/switch'
 import { Text } from '@/components/ui/text'
@@ -25,7 +25,7 @@ export function PanelSection({
   children,
 }: PanelSectionProps): ReactElement {
   return (
-    <Card role="group" aria-label={title} className="mb-3 break-inside-avoid gap-2 p-4">
+    <Card role="group" aria-label={title} className="flex-1 gap-2 p-4">
       <View className="flex-row items-center gap-2">
         <Icon as={icon} color="primary" size={18} />
         <Text variant="label">{title}</Text>
@@ -36,9 +36,10 @@ export function PanelSection({
   )
 }
 
-/** Lays out buttons in two columns. */
 export function ButtonGrid({ children }: { children: ReactNode }): ReactElement {
-  return <div className="grid grid-cols-2 gap-2">{children}</div>
+  return (
+    <div className="flex flex-wrap gap-2 [&>*]:grow [&>*]:basis-[min(140px,45%)]">{children}</div>
+  )
 }
 
 export function PanelButton(props: ComponentProps<typeof Button>): ReactElement {
@@ -46,7 +47,7 @@ export function PanelButton(props: ComponentProps<typeof Button>): ReactElement 
     <Button
       variant="outline"
       size="compact"
-      className="gap-1.5 bg-background px-1.5 [&>div]:text-sm"
+      className="gap-1.5 bg-background px-1.5 hover:bg-muted md:min-h-10 [&>div]:text-sm"
       {...props}
     />
   )
@@ -79,7 +80,7 @@ export function ControlRow({
 }): ReactElement {
   return (
     <View className="-my-1 min-h-11 flex-row items-center justify-between gap-3">
-      <Text className="shrink">{label}</Text>
+      <Text className="shrink text-sm">{label}</Text>
       {children}
     </View>
   )
@@ -96,7 +97,7 @@ export function SwitchRow(props: ComponentProps<typeof Switch>): ReactElement {
 export const DOM_INPUT_CLASS_NAME =
   'h-9 rounded-lg border border-border bg-background px-2 font-sans text-sm text-foreground'
 
-export function SelectRow<Value extends string>({
+export function SelectRow<Value extends string | number>({
   label,
   options,
   value,
@@ -108,7 +109,7 @@ export function SelectRow<Value extends string>({
         aria-label={label}
         value={value}
         onChange={(event) => onChange(options[event.target.selectedIndex].value)}
-        className={DOM_INPUT_CLASS_NAME}>
+        className={`${DOM_INPUT_CLASS_NAME} w-36 shrink-0`}>
         {options.map((option) => (
           <option key={option.value} value={option.value}>
             {option.label}

@@ -1,4 +1,5 @@
 import { PanelSection, SelectRow, SwitchRow } from '@/dev/simulator/panel/controls'
+import { textSizeStore } from '@/dev/simulator/text-size'
 import { useSimulator } from '@/dev/simulator/use-simulator'
 import Cpu from 'lucide-react-native/icons/cpu'
 import type { ReactElement } from 'react'
@@ -8,6 +9,8 @@ const PLATFORMS = [
   { value: 'ios', label: 'iPhone' },
   { value: 'android', label: 'Android' },
 ] as const
+
+const FONT_SCALES = [1, 1.5, 2].map((value) => ({ value, label: `${value * 100}%` }))
 
 const SENSORS = [
   { name: 'pressure', label: 'Barometer' },
@@ -30,10 +33,13 @@ const SPEECH_CONDITIONS = [
 ] as const
 
 export function HardwareSection(): ReactElement {
-  const { sensors, speech, system } = useSimulator().device
+  const { device, camera } = useSimulator()
+  const { sensors, speech, system } = device
   const sensorConditions = useStore(sensors.store)
   const speechCondition = useStore(speech.store, (state) => state.condition)
   const isBatteryLow = useStore(system.store, (state) => state.isBatteryLow)
+  const isStorageLow = useStore(camera.fileStore, (state) => state.isStorageLow)
+  const { fontScale } = useStore(textSizeStore)
   return (
     <PanelSection title="Hardware" icon={Cpu}>
       <SelectRow
@@ -41,6 +47,12 @@ export function HardwareSection(): ReactElement {
         options={PLATFORMS}
         value={system.services.system.platform}
         onChange={(platform) => location.assign(`/?os=${platform}`)}
+      />
+      <SelectRow
+        label="Text size"
+        options={FONT_SCALES}
+        value={fontScale}
+        onChange={(value) => textSizeStore.setState({ fontScale: value })}
       />
       {SENSORS.map(({ name, label }) => (
         <SelectRow
@@ -64,6 +76,11 @@ export function HardwareSection(): ReactElement {
         label="Low battery"
         isOn={isBatteryLow}
         onChange={(isOn) => system.store.setState({ isBatteryLow: isOn })}
+      />
+      <SwitchRow
+        label="Low storage"
+        isOn={isStorageLow}
+        onChange={(value) => camera.fileStore.setState({ isStorageLow: value })}
       />
     </PanelSection>
   )

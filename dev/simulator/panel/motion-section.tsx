@@ -1,3 +1,4 @@
+import { Text } from '@/components/ui/text'
 import { ButtonGrid, PanelSection, ScenarioButton } from '@/dev/simulator/panel/controls'
 import { useSimulator } from '@/dev/simulator/use-simulator'
 import {
@@ -29,7 +30,7 @@ export function MotionSection(): ReactElement {
     <PanelSection
       title="Move the phone"
       icon={Activity}
-      description="Pearl should remark on stairs, lifts, a shake and a magnet, and keep quiet through the rest.">
+      description="Pearl should speak up about each of these.">
       <ButtonGrid>
         <ScenarioButton
           label="Up two floors"
@@ -67,6 +68,11 @@ export function MotionSection(): ReactElement {
           durationMs={8000}
           run={() => holdMagnet(world)}
         />
+      </ButtonGrid>
+      <Text variant="secondary" className="mt-2">
+        She should keep quiet through these.
+      </Text>
+      <ButtonGrid>
         <ScenarioButton
           label="Gentle shake"
           icon={Hand}

@@ -1,6 +1,8 @@
+import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { skipFirstRun } from '@/dev/simulator/permissions'
 import { useSimulator } from '@/dev/simulator/use-simulator'
 import { lightFormat } from 'date-fns/lightFormat'
 import Volume2 from 'lucide-react-native/icons/volume-2'
@@ -10,9 +12,13 @@ import { useStore } from 'zustand'
 
 /** Everything that the phone has said aloud, newest first. */
 export function Transcript(): ReactElement {
-  const { transcript, isSpeaking } = useStore(useSimulator().device.speech.store)
+  const { device, runtime } = useSimulator()
+  const { transcript, isSpeaking } = useStore(device.speech.store)
+  const isReady = useStore(runtime.lifecycle.store, (state) => state.status === 'ready')
+  const isOnboarded = useStore(runtime.onboarding.store, (state) => state.isComplete)
+  if (isReady && !isOnboarded && transcript.length === 0) return <FirstRunHint />
   return (
-    <Card className="h-[92px] flex-row gap-3 px-4">
+    <Card className="h-[72px] flex-row gap-3 px-4">
       <Icon as={Volume2} color={isSpeaking ? 'primary' : 'muted-foreground'} />
       <ScrollView role="log" aria-label="Speech transcript" tabIndex={0}>
         {transcript.length === 0 ? (
@@ -31,6 +37,29 @@ export function Transcript(): ReactElement {
           </View>
         ))}
       </ScrollView>
+    </Card>
+  )
+}
+
+function FirstRunHint(): ReactElement {
+  const { device, runtime, timeDriver } = useSimulator()
+  const scenario = {
+    label: 'Skip first run',
+    durationMs: 0,
+    run: () => skipFirstRun(device, runtime),
+  }
+  return (
+    <Card className="min-h-[72px] flex-row items-center gap-3 pl-4">
+      <Text variant="secondary" className="flex-1">
+        The real app is running on a simulated phone, and these controls change the world around it.
+        Meet Pearl first, or go straight to Home.
+      </Text>
+      <Button
+        variant="muted"
+        size="compact"
+        label={scenario.label}
+        onPress={() => void timeDriver.runScenario(scenario)}
+      />
     </Card>
   )
 }

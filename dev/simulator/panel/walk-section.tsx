@@ -25,9 +25,8 @@ import { createStore, useStore } from 'zustand'
 const routeStore = createStore<{ stopRoute: (() => void) | null }>(() => ({ stopRoute: null }))
 
 export function WalkSection(): ReactElement {
-  const { world, camera } = useSimulator()
+  const { world } = useSimulator()
   const { stopRoute } = useStore(routeStore)
-  const isStorageLow = useStore(camera.fileStore, (state) => state.isStorageLow)
 
   function setWalking(isWalking: boolean): void {
     stopRoute?.()
@@ -59,11 +58,6 @@ export function WalkSection(): ReactElement {
       </ButtonGrid>
       <SwitchRow label="Keep walking" isOn={stopRoute !== null} onChange={setWalking} />
       <SceneControls />
-      <SwitchRow
-        label="Low storage"
-        isOn={isStorageLow}
-        onChange={(value) => camera.fileStore.setState({ isStorageLow: value })}
-      />
       <StoredImageList />
     </PanelSection>
   )

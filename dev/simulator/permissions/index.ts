@@ -3,6 +3,7 @@ import { fillStatuses } from '@/dev/fakes/permissions'
 import { persistStore } from '@/dev/simulator/persistence'
 import type { PermissionName, PermissionStatus } from '@/lib/device/permissions'
 import { isPermitted } from '@/lib/permissions'
+import type { Runtime } from '@/lib/runtime'
 import { createMutex } from '@/lib/utils/mutex'
 import { createStore } from 'zustand/vanilla'
 
@@ -16,7 +17,6 @@ interface SystemInterfaceState {
   isSettingsOpen: boolean
 }
 
-/** What the simulated operating system displays above the app. */
 export const systemInterfaceStore = createStore<SystemInterfaceState>(() => ({
   prompt: null,
   isSettingsOpen: false,
@@ -38,6 +38,14 @@ export function setSettingsOpen({ system }: FakeDevice, isSettingsOpen: boolean)
 export function setAllStatuses(device: FakeDevice, status: PermissionStatus): void {
   const speechRecognition = device.services.system.platform === 'ios' ? status : 'notApplicable'
   device.permissions.store.setState({ ...fillStatuses(status), speechRecognition })
+}
+
+/** Grants every permission and opens Home, unless first run is already complete. */
+export async function skipFirstRun(device: FakeDevice, { onboarding }: Runtime): Promise<void> {
+  if (onboarding.store.getState().isComplete) return
+  setAllStatuses(device, 'granted')
+  device.system.cycleForeground()
+  await onboarding.completeOnboarding()
 }
 
 /** Keeps the two location permissions consistent, as both platforms do. */

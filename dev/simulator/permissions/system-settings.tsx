@@ -10,10 +10,7 @@ import type { ComponentProps, ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 
-/**
- * Stands in for the app's page in the system settings. The app is in the background meanwhile, so
- * this also covers the lock screen.
- */
+/** Stands in for the app's page in the system settings. The app is in the background meanwhile. */
 export function SystemSettings(): ReactElement {
   const { device } = useSimulator()
   const statuses = useStore(device.permissions.store)
@@ -22,7 +19,7 @@ export function SystemSettings(): ReactElement {
       role="dialog"
       aria-label="System settings"
       aria-modal
-      className="absolute inset-0 z-10 bg-muted pt-8">
+      className="absolute inset-0 bg-muted pt-8">
       <ScreenHeader
         title="System settings"
         subtitle="Simulated. Go back to return to Clamour."
