@@ -15,6 +15,8 @@ export function createAppDriver(page: Page) {
     /** The remark rows of the visible screen, newest first. */
     remarkRows: phone.getByTestId('remark-row').filter({ visible: true }),
     openTab: (name: string) => phone.getByRole('tab', { name }).click(),
+    pressButton: (name: string | RegExp) =>
+      phone.getByRole('button', { name, exact: true }).click(),
     /** Presses a scenario button and waits until the simulator is back at 1x. */
     async runScenario(name: string) {
       await panel.getByRole('button', { name, exact: true }).click()
@@ -40,12 +42,15 @@ export async function openApp(page: Page, { firstRun = 'granted' }: LaunchOption
   return app
 }
 
-/** Every test also fails on an uncaught error, or on a request to any host but the simulator's. */
+/** Every test also fails on an error or warning in the page, or on a request to another host. */
 export const test = baseTest.extend<{ launchApp(options?: LaunchOptions): Promise<AppDriver> }>({
   launchApp: async ({ page, context, baseURL }, provideFixture) => {
-    const pageErrors: Error[] = []
+    const pageErrors: (Error | string)[] = []
     const foreignUrls: string[] = []
     page.on('pageerror', (error) => pageErrors.push(error))
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) pageErrors.push(message.text())
+    })
     context.on('request', (request) => {
       const url = new URL(request.url())
       if (url.protocol !== 'data:' && url.origin !== baseURL) foreignUrls.push(url.href)

@@ -27,8 +27,7 @@ test('acceptance 5: walking 200 m from Home gives one exit remark', async ({ lau
 })
 
 test('the place form explains bad input and keeps what was typed', async ({ launchApp }) => {
-  const { page, phone, openTab } = await launchApp()
-  const pressButton = (name: string) => phone.getByRole('button', { name, exact: true }).click()
+  const { page, phone, openTab, pressButton } = await launchApp()
   const nameField = phone.getByLabel('Name')
   await openTab('Places')
   await pressButton('Add where I am')

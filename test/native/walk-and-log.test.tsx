@@ -1,6 +1,7 @@
 import { createUniformPixels } from '@/dev/fakes/camera'
 import { createNodeDevice, type NodeDevice } from '@/dev/fakes/node-device'
 import { walkStraight } from '@/dev/world/sensor-scenarios'
+import { DAY_MS } from '@/lib/utils/time'
 import { renderApp } from '@/test/support/render-app'
 import { attachWorld, failDatabaseWrites, launchRuntime } from '@/test/support/runtime'
 import { createRemarksStatement, createWalkStatement } from '@/test/support/seed-statements'
@@ -106,6 +107,19 @@ describe('Walk during a recording', () => {
     expect(screen.getAllByTestId('frame-card')).toHaveLength(3)
   })
 
+  test('starts once on a double tap, and says when location is switched off', async () => {
+    const { notices, advanceTime, pressControl } = await openScreen('/walk')
+    fireEvent.press(screen.getByLabelText('Start'))
+    await pressControl('Start')
+    expect(notices).toEqual([])
+
+    device.location.store.setState({ isEnabled: false })
+    act(device.system.cycleForeground)
+    await advanceTime(1000)
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Stop')).toBeOnTheScreen()
+  })
+
   test('says when the camera, the model or the battery limits the hints', async () => {
     device.walk.camera.store.setState({ isReady: false })
     device.system.store.setState({ isBatteryLow: true })
@@ -170,6 +184,21 @@ describe('Log', () => {
     restoreWrites()
     await deleteWalk()
     expect(screen.getByText('No walks recorded')).toBeOnTheScreen()
+  })
+
+  test('lists each day once when a remark from yesterday arrives late', async () => {
+    const { runtime, clock, pressControl } = await openScreen('/log')
+    for (const [index, ageMs] of [0, DAY_MS, 0].entries()) {
+      const createdAt = clock.getEpochMs() - ageMs
+      await act(() =>
+        runtime.remarks.logRemark({ kind: 'shake', text: `Remark ${index}`, createdAt })
+      )
+    }
+    await pressControl('Remarks', 'radio')
+    const texts = screen
+      .getAllByText(/^(Today|Yesterday|Remark \d)$/)
+      .map(({ props }) => props.children)
+    expect(texts).toEqual(['Today', 'Remark 2', 'Remark 0', 'Yesterday', 'Remark 1'])
   })
 
   test('says why a remark was not spoken, and plays it on request', async () => {

@@ -7,11 +7,15 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config'
 
 const deviceViews = { CameraPreview: () => null, TimePicker: () => null }
 
+// Loaded at import, so that compiling the routes does not count against a test's timeout.
+const routeContext = getMockContext('app')
+for (const path of routeContext.keys()) routeContext(path)
+
 /** Renders the real routes at `path` on a runtime from `launchRuntime`. */
 export async function renderApp(app: Awaited<ReturnType<typeof launchRuntime>>, path = '/') {
   render(
     <AppProviders runtime={app.runtime} deviceViews={deviceViews}>
-      <ExpoRoot context={getMockContext('app')} location={path} />
+      <ExpoRoot context={routeContext} location={path} />
     </AppProviders>
   )
 

@@ -10,3 +10,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }))
+
+// Any warning, such as React's about an update outside `act`, fails the test that caused it.
+let consoleSpies: jest.SpyInstance[]
+
+beforeEach(() => {
+  consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
+})
+
+afterEach(() => {
+  const messages = consoleSpies.flatMap((spy) => spy.mock.calls.map(([message]) => message))
+  for (const spy of consoleSpies) spy.mockRestore()
+  expect(messages).toEqual([])
+})
