@@ -6,15 +6,15 @@ import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
 
 /** AVSpeechUtterance's scale is much steeper above the default rate, so 1.5 is mapped to 1.15. */
 const FAST_RATE_SLOPE = 0.3
-const DEACTIVATION_RETRY_DELAY_MS = 300
-const DEACTIVATION_RETRY_COUNT = 5
+const RETRY_DELAY_MS = 300
+const MAX_RETRY_COUNT = 5
 
 interface IosSpeechLibraries {
   speech: SpeechLibrary
   /** expo-speech never configures the audio session; this library exposes the calls that do. */
   audioSession: Pick<
     typeof ExpoSpeechRecognitionModule,
-    'setCategoryIOS' | 'setAudioSessionActiveIOS' | 'getAudioSessionCategoryAndOptionsIOS'
+    'setCategoryIOS' | 'setAudioSessionActiveIOS' | 'getStateAsync'
   >
   deviceModule: Pick<IosDeviceModule, 'canPlayVoicePrompt'> | null
 }
@@ -25,18 +25,27 @@ export function createIosSpeech(
 ): SpeechSynthesizer {
   let cancelRetry: CancelTimer | undefined
 
-  /** Deactivation fails while the synthesizer's output is still draining. */
+  /** Deactivation fails while the synthesizer's output drains or an aborted recording ends. */
   function deactivateSession(retryCount: number): void {
     cancelRetry?.()
     try {
       audioSession.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true })
     } catch {
-      if (retryCount === 0) return
-      cancelRetry = clock.setTimeout(() => {
-        // Any other category means that speech recognition has taken the session over.
-        const { category } = audioSession.getAudioSessionCategoryAndOptionsIOS()
-        if (category === 'playback') deactivateSession(retryCount - 1)
-      }, DEACTIVATION_RETRY_DELAY_MS)
+      if (retryCount > 0) cancelRetry = scheduleRetry(retryCount - 1)
+    }
+  }
+
+  /** The retry is dropped if speech recognition has taken the session over meanwhile. */
+  function scheduleRetry(retryCount: number): CancelTimer {
+    let isCancelled = false
+    async function retryDeactivation(): Promise<void> {
+      const state = await audioSession.getStateAsync().catch(() => null)
+      if (state === 'inactive' && !isCancelled) deactivateSession(retryCount)
+    }
+    const cancelTimer = clock.setTimeout(() => void retryDeactivation(), RETRY_DELAY_MS)
+    return () => {
+      isCancelled = true
+      cancelTimer()
     }
   }
 
@@ -60,6 +69,6 @@ export function createIosSpeech(
       })
     },
     stopUtterance: () => void speech.stop().catch(() => undefined),
-    releaseAudio: () => deactivateSession(DEACTIVATION_RETRY_COUNT),
+    releaseAudio: () => deactivateSession(MAX_RETRY_COUNT),
   }
 }

@@ -20,7 +20,7 @@ describe('iOS', () => {
     }
     const audioSession = {
       setCategoryIOS: (options) => Object.assign(session, options),
-      getAudioSessionCategoryAndOptionsIOS: () => session,
+      getStateAsync: async () => (session.isRecognizing ? 'recognizing' : 'inactive'),
       setAudioSessionActiveIOS(isActive, options) {
         if (session.isBusy && !isActive) throw new Error('Session deactivation failed')
         Object.assign(session, { isActive, ...options })
@@ -90,7 +90,7 @@ describe('iOS', () => {
   test.each([
     ['is retried', () => {}, false],
     ['leaves a new utterance alone', ({ enqueueUtterance }) => enqueueUtterance(), true],
-    ['leaves recognition alone', ({ session }) => (session.category = 'playAndRecord'), true],
+    ['leaves recognition alone', ({ session }) => (session.isRecognizing = true), true],
   ])('a failed deactivation %s', async (_description, intervene, isExpectedActive) => {
     const fixture = setUpSpeech()
     fixture.session.isBusy = true
@@ -100,6 +100,17 @@ describe('iOS', () => {
     intervene(fixture)
     await fixture.clock.advanceTime(2000)
     expect(fixture.session.isActive).toBe(isExpectedActive)
+  })
+
+  test('other audio is restored after a voice question is cancelled', async () => {
+    const { clock, session, queue } = setUpSpeech()
+    const resumeSpeech = queue.suspendSpeech()
+    // The library stops recording asynchronously, and leaves its category set and active.
+    Object.assign(session, { category: 'playAndRecord', isActive: true, isBusy: true })
+    resumeSpeech()
+    session.isBusy = false
+    await clock.advanceTime(2000)
+    expect(session).toMatchObject({ isActive: false, notifyOthersOnDeactivation: true })
   })
 
   test('nothing is spoken during a call', async () => {
