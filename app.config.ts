@@ -76,9 +76,10 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Mods run in reverse order, so these two see what every other plugin has added.
+    // Mods run in reverse order, so the local plugins see what every other plugin has added.
     './plugins/with-ios-privacy.ts',
     './plugins/with-android-privacy.ts',
+    './plugins/with-ios-background-launch.ts',
     'expo-router',
     '@bacons/apple-targets',
     [

@@ -1,11 +1,10 @@
 import { checkAndroidProject } from '@/scripts/check-native/android-project'
-import { resolveExpoModules } from '@/scripts/check-native/autolinking'
 import { checkBundle } from '@/scripts/check-native/bundle'
 import { PROJECT_DIRECTORY } from '@/scripts/check-native/expo-cli'
 import { checkIosProject } from '@/scripts/check-native/ios-project'
+import { checkLocalModules } from '@/scripts/check-native/local-modules'
 import { prebuildProject } from '@/scripts/check-native/prebuild'
 import { checkWatchTarget } from '@/scripts/check-native/watch-target'
-import assert from 'node:assert/strict'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
@@ -16,6 +15,8 @@ checkNativeBuild().catch((error: unknown) => {
 })
 
 async function checkNativeBuild(): Promise<void> {
+  checkLocalModules()
+  console.log('ok  local modules: linked, with the names that their TypeScript declares')
   await checkGeneratedProjects()
   for (const platform of ['ios', 'android'] as const) {
     const size = checkBundle(platform, path.join(PROJECT_DIRECTORY, 'dist', platform))
@@ -27,7 +28,6 @@ async function checkGeneratedProjects(): Promise<void> {
   const projectDirectory = mkdtempSync(path.join(tmpdir(), 'clamour-prebuild-'))
   try {
     prebuildProject(projectDirectory)
-    checkLocalModuleLinked()
     checkIosProject(projectDirectory)
     console.log('ok  ios project: background modes, purposes, entitlements, privacy manifest')
     checkWatchTarget(projectDirectory)
@@ -36,12 +36,5 @@ async function checkGeneratedProjects(): Promise<void> {
     console.log('ok  android project: permissions, service types, backup rules, no ML Kit or push')
   } finally {
     rmSync(projectDirectory, { recursive: true })
-  }
-}
-
-function checkLocalModuleLinked(): void {
-  for (const platform of ['apple', 'android'] as const) {
-    const packageNames = resolveExpoModules(platform).modules.map(({ packageName }) => packageName)
-    assert(packageNames.includes('clamour-device'), `clamour-device is not linked on ${platform}`)
   }
 }

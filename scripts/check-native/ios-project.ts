@@ -28,6 +28,10 @@ export function checkIosProject(projectDirectory: string): void {
   checkPrivacyManifest(readPlist('PrivacyInfo.xcprivacy'))
   assert.deepEqual(Object.keys(readPlist('Clamour.entitlements')), [])
   assert.equal(readPlist('Supporting/Expo.plist').EXUpdatesEnabled, false)
+  assert.match(readText('Clamour/AppDelegate.swift'), /\.initializeReactHost\(/)
+  // Built as frameworks, the WatchConnectivity pod shadows Apple's framework of that name, and the
+  // generated Swift header of react-native-fast-tflite is known to break Xcode 26.4.
+  assert.doesNotMatch(readText('Podfile.properties.json'), /ios\.useFrameworks/)
   const xcodeProject = readText('Clamour.xcodeproj/project.pbxproj')
   for (const entry of [
     'PrivacyInfo.xcprivacy in Resources',
