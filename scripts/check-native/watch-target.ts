@@ -26,6 +26,11 @@ export function checkWatchTarget(projectDirectory: string): void {
     assert.ok(pattern.test(projectText), `project.pbxproj lacks ${description}`)
   }
 
+  assert.ok(
+    !projectText.includes('/$(INFOPLIST_PATH)",'),
+    'A script phase has Info.plist as an input, which forms a build cycle with the embedded watch app'
+  )
+
   const phoneBundleId = /WKCompanionAppBundleIdentifier = "?([\w.-]+)/.exec(projectText)?.[1]
   assert.ok(
     projectText.includes(`${phoneBundleId}.watchkitapp`),
