@@ -2,7 +2,8 @@ import { clampValue, computeFilterGain } from '@/lib/detectors/math'
 
 /** The baseline follows slow change with this lag, so that a change that reverses leaves it alone. */
 const BASELINE_TIME_CONSTANT_MS = 120_000
-const MAX_BASELINE_LAG_M = 0.5
+/** The limit of the lag plus its mean: a lag that persists is weather, and is held to half of it. */
+const MAX_BASELINE_LAG_M = 0.9
 
 /** How a pressure altitude divides into weather and height. All values are in metres. */
 export interface Level {
@@ -14,6 +15,12 @@ export interface Level {
   heightM: number
   /** The sum of fast changes too small to be a floor: half a flight, or a building's ventilation. */
   provisionalM: number
+  /** The low-pass filtered slow change that the baseline has yet to follow. */
+  meanLagM: number
+}
+
+export function createLevel(altitudeM: number, baselineM: number): Level {
+  return { altitudeM, baselineM, heightM: altitudeM - baselineM, provisionalM: 0, meanLagM: 0 }
 }
 
 /** Attributes the change up to `altitudeM` to a change of height. */
@@ -31,6 +38,9 @@ export function applyDrift(level: Level, altitudeM: number, intervalMs: number):
   level.altitudeM = altitudeM
   level.provisionalM = clampValue(level.provisionalM, Math.min(0, offsetM), Math.max(0, offsetM))
   const lagM = offsetM - level.provisionalM
-  const decayedLagM = lagM * (1 - computeFilterGain(intervalMs, BASELINE_TIME_CONSTANT_MS))
-  level.baselineM += lagM - clampValue(decayedLagM, -MAX_BASELINE_LAG_M, MAX_BASELINE_LAG_M)
+  const gain = computeFilterGain(intervalMs, BASELINE_TIME_CONSTANT_MS)
+  const maxLagM = MAX_BASELINE_LAG_M - Math.abs(level.meanLagM)
+  const remainingLagM = clampValue(lagM * (1 - gain), -maxLagM, maxLagM)
+  level.baselineM += lagM - remainingLagM
+  level.meanLagM += gain * (remainingLagM - level.meanLagM)
 }

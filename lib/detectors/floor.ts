@@ -1,6 +1,6 @@
 import { convertToAltitudeM, convertToPressureHpa, scaleToBaseline } from '@/lib/detectors/altitude'
 import type { FloorEvent } from '@/lib/detectors/events'
-import { applyDrift, applyHeightChange, type Level } from '@/lib/detectors/floor-level'
+import { applyDrift, applyHeightChange, createLevel } from '@/lib/detectors/floor-level'
 import {
   createOnsetTest,
   MAX_DRIFT_M_PER_MS,
@@ -22,9 +22,11 @@ const MAX_SUSTAINED_DRIFT_M_PER_MS = 1 / 60_000
 const MAX_SQUALL_M = 2
 /** Just over one step of a barometer with a resolution of 0.1 hPa. */
 const MIN_TRIP_M = 0.9
+/** The mean speed of a whole trip: midway between drift and the slowest climb, 6 m in 90 s. */
+const MIN_TRIP_M_PER_MS = 3.5 / 60_000
 const MIN_FLOOR_HEIGHT_M = 2
 /** Keeps a change of exactly the threshold from being lost to the rounding of pressure. */
-const ROUNDING_TOLERANCE_M = 0.001
+const ROUNDING_TOLERANCE_M = 0.005
 
 export interface FloorDetector extends Detector<PressureSample, FloorEvent> {
   /** While true, slow change is a hill and moves the altitude instead of the baseline. */
@@ -43,7 +45,7 @@ export function createFloorDetector(
   baselineHpa?: number
 ): FloorDetector {
   const window = createSampleWindow(APPROACH_WINDOW_MS)
-  const level: Level = { altitudeM: 0, baselineM: 0, heightM: 0, provisionalM: 0 }
+  const level = createLevel(0, 0)
   let thresholdM = initialThresholdM
   let isStepping = false
   let latestMs = -Infinity
@@ -64,7 +66,7 @@ export function createFloorDetector(
   }
 
   function resetLevel(altitudeM: number, baselineM: number): void {
-    Object.assign(level, { altitudeM, baselineM, heightM: altitudeM - baselineM, provisionalM: 0 })
+    Object.assign(level, createLevel(altitudeM, baselineM))
     unannouncedM = 0
     resetTrip()
   }
@@ -94,7 +96,7 @@ export function createFloorDetector(
     const plateau = findPlateau(window, startMs, noiseM)
     if (!plateau) return null
     const distanceM = Math.abs(plateau.altitudeM - level.altitudeM)
-    const isDrift = distanceM < MAX_DRIFT_M_PER_MS * (latestMs - startMs - MAX_DWELL_MS)
+    const isDrift = distanceM < MIN_TRIP_M_PER_MS * (latestMs - startMs - MAX_DWELL_MS)
     if (!plateau.isSettled && !isDrift) return null
     let event: FloorEvent | null = null
     if (isDrift || distanceM < MIN_TRIP_M) applySlowChange(plateau.altitudeM, 0)

@@ -41,6 +41,8 @@ export function createDistanceFilter(): DistanceFilter {
   let isWalking = false
   /** How long the fixes have contradicted `isWalking`. */
   let contradictionS = 0
+  /** The receiver has reported movement since the last stop, so a speed of 0 is a measurement. */
+  let isSpeedMeasured = false
   let backlogM = 0
 
   function trackStanding({ from, to, elapsedS }: TrackStep): void {
@@ -60,7 +62,10 @@ export function createDistanceFilter(): DistanceFilter {
   }
 
   function trackWalking({ to, elapsedS }: TrackStep): void {
-    const distanceM = computeDistanceM(segment.origin, to)
+    isSpeedMeasured ||= reportsMovement(to)
+    const offsetM = computeDistanceM(segment.origin, to)
+    const isJitter = isSpeedMeasured && to.speedMps === 0 && offsetM < getDepartureRadiusM(to)
+    const distanceM = isJitter ? segment.lengthM : offsetM
     const isAdvancing = distanceM - segment.lengthM > DRIFT_SPEED_MPS * elapsedS
     // Movement counts down instead of resetting, so that a noisy fix cannot postpone a stop for long.
     const isMoving = isAdvancing || reportsMovement(to)
@@ -70,7 +75,7 @@ export function createDistanceFilter(): DistanceFilter {
     backlogM += countedM - segment.countedM
     segment.countedM = countedM
     if (contradictionS >= STOP_DURATION_S) {
-      isWalking = false
+      isWalking = isSpeedMeasured = false
       contradictionS = 0
     }
     if (!isWalking || distanceM >= getSegmentLengthM(to)) segment = createSegment(to)
@@ -108,7 +113,7 @@ function getDepartureRadiusM({ accuracyM, speedMps }: LocationFix): number {
   return Math.max(minRadiusM, DEPARTURE_RADIUS_FACTOR * accuracyM)
 }
 
-/** A receiver may report a missing speed as 0, so only a positive value is a measurement. */
+/** A receiver may report a missing speed as 0, so only a positive value gives a bound. */
 function getSpeedBoundMps({ from, to }: TrackStep): number {
   const speedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0)
   return speedMps > 0 ? SPEED_BOUND_FACTOR * speedMps : MAX_RUNNING_SPEED_MPS

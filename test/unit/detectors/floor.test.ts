@@ -42,6 +42,13 @@ describe('on a clean signal', () => {
     expect(detectStep(0.01 - thresholdM)).toEqual([])
   })
 
+  test.each([1, 5, 25])('a ramp of exactly the threshold fires at %d Hz', (rateHz) => {
+    for (const durationS of [5, 10, 20, 40]) {
+      const getHeightM = (timeS: number) => 3 * computeRamp(timeS, 10, durationS)
+      expect(detectFloors(getHeightM, 70, { rateHz }).roundedDeltasM).toEqual([3])
+    }
+  })
+
   test('fires when the altitude has stayed for exactly 5 s', () => {
     expect(detectFloors((timeS) => 6 * computePulse(timeS, 10, 4.9), 60).events).toEqual([])
     expect(detectFloors((timeS) => 6 * computePulse(timeS, 10, 5.1), 60).events[0].timeS).toBe(15)
@@ -140,6 +147,21 @@ describe('slow change', () => {
     const { events, relAltM } = detectFloors(getHeightM, 3600, { rateHz: 1 })
     expect(events).toEqual([])
     expect(Math.abs(relAltM)).toBeLessThan(1)
+  })
+
+  test('a squall of 3 hPa in 10 min, which peaks at 3.9 m a minute, is weather', () => {
+    const getHeightM = (timeS: number) =>
+      25 * Math.sin((Math.PI / 2) * computeRamp(timeS, 20, 600)) ** 2
+    expect(detectFloors(getHeightM, 800, { rateHz: 1 })).toMatchObject({
+      events: [],
+      relAltM: expect.closeTo(0, 0),
+    })
+  })
+
+  test('a short slope before a lift stays in the altitude', () => {
+    const getHeightM = (timeS: number) =>
+      0.9 * computeRamp(timeS, 10, 20) + 12 * computeRamp(timeS, 35, 10)
+    expect(detectFloors(getHeightM, 60).events[0].relAltM).toBeGreaterThan(12.75)
   })
 
   test('weather that arrives in steps of 0.1 hPa does not add up', () => {

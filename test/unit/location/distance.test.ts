@@ -94,6 +94,21 @@ test('jitter while standing adds nothing', () => {
   )
 })
 
+test('jitter at a stop adds nothing once the reported speed is 0', () => {
+  const walk = createTrack(40, 1.25)
+  const stop = createTrack(60, 0).map(({ epochMs }) =>
+    createFix(epochMs + 41_000, 50, { speedMps: 0 })
+  )
+  expect(measureDistance([...walk, ...addNoise(stop, 3, 1)])).toBeCloseTo(50, 3)
+})
+
+test('a receiver that stops measuring speed in mid-walk loses 10 s', () => {
+  const fixes = createTrack(300, 1).map((fix, index) =>
+    index < 100 ? fix : { ...fix, speedMps: 0 }
+  )
+  expect(measureDistance(fixes)).toBeCloseTo(290, 3)
+})
+
 test('jitter while walking changes the distance by under 10%', () => {
   fc.assert(
     fc.property(fc.nat(), fc.constantFrom(null, 1.4), (seed, speedMps) => {
