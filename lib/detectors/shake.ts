@@ -48,6 +48,7 @@ export function createShakeDetector(
     gravity = { x: sample.x / scale, y: sample.y / scale, z: sample.z / scale }
     gait = createGaitTracker()
     strokes = createStrokeTracker()
+    lastRestMs = -Infinity
     discardImpacts()
   }
 
@@ -96,9 +97,10 @@ export function createShakeDetector(
     startCooldown,
     setThreshold: (threshold) => void (thresholdG = threshold),
     getPendingEvent() {
-      if (!burst || latestMs < nextEventMs) return null
-      const isAboveGait = gait.getFootfallG() > 0 && isJolt(burst.peakG, gait.getFootfallG())
-      return burst.isFromRest || isAboveGait ? { kind: 'shake', peakG: burst.peakG } : null
+      if (!burst || latestMs < nextEventMs || !isJolt(burst.peakG, gait.getFootfallG())) return null
+      // Samples that began in mid-stride give nothing to compare the peak with.
+      const hasHistory = Number.isFinite(lastRestMs) || gait.getFootfallG() > 0
+      return hasHistory ? { kind: 'shake', peakG: burst.peakG } : null
     },
     addSample(sample) {
       const isAfterGap = sample.timestampMs - latestMs > MAX_SAMPLE_INTERVAL_MS

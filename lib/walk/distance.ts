@@ -6,6 +6,9 @@ import { createDistanceGate, MAX_RUNNING_SPEED_MPS, type TrackStep } from '@/lib
 /** A segment ends at this multiple of the stated accuracy, and no sooner than the minimum. */
 const SEGMENT_LENGTH_FACTOR = 1.5
 const MIN_SEGMENT_LENGTH_M = 12
+/** A segment also ends at a turn, but only under open sky: reflections corrupt the course. */
+const MIN_TURN_DEG = 60
+const MAX_COURSE_ACCURACY_M = 5
 /** Without a reported speed, walking begins beyond this multiple of the stated accuracy. */
 const DEPARTURE_RADIUS_FACTOR = 2.5
 /** Position change slower than this is receiver drift. */
@@ -26,6 +29,7 @@ export interface DistanceFilter {
 /** A straight stretch of the track. Measuring along it cancels the zigzag of single fixes. */
 interface Segment {
   origin: Coordinates
+  initialCourseDeg: number | null
   /** The greatest distance from `origin` so far. */
   lengthM: number
   /** The greatest length that the reported speeds allow. */
@@ -37,7 +41,7 @@ interface Segment {
 export function createDistanceFilter(): DistanceFilter {
   const gate = createDistanceGate()
   let previousStep: TrackStep | null = null
-  let segment = createSegment({ lat: 0, lon: 0 })
+  let segment = createSegment({ lat: 0, lon: 0, courseDeg: null })
   let isWalking = false
   /** How long the fixes have contradicted `isWalking`. */
   let contradictionS = 0
@@ -78,7 +82,8 @@ export function createDistanceFilter(): DistanceFilter {
       isWalking = isSpeedMeasured = false
       contradictionS = 0
     }
-    if (!isWalking || distanceM >= getSegmentLengthM(to)) segment = createSegment(to)
+    const isComplete = distanceM >= getSegmentLengthM(to) || hasTurned(segment, to)
+    if (!isWalking || isComplete) segment = createSegment(to)
   }
 
   return {
@@ -99,12 +104,18 @@ export function createDistanceFilter(): DistanceFilter {
   }
 }
 
-function createSegment(origin: Coordinates): Segment {
-  return { origin, lengthM: 0, boundM: 0, countedM: 0 }
+function createSegment(origin: Pick<LocationFix, 'lat' | 'lon' | 'courseDeg'>): Segment {
+  return { origin, initialCourseDeg: origin.courseDeg, lengthM: 0, boundM: 0, countedM: 0 }
 }
 
 function getSegmentLengthM({ accuracyM }: LocationFix): number {
   return Math.max(MIN_SEGMENT_LENGTH_M, SEGMENT_LENGTH_FACTOR * accuracyM)
+}
+
+function hasTurned({ initialCourseDeg }: Segment, fix: LocationFix): boolean {
+  if (initialCourseDeg === null || fix.courseDeg === null || !reportsMovement(fix)) return false
+  const turnDeg = Math.abs(fix.courseDeg - initialCourseDeg)
+  return Math.min(turnDeg, 360 - turnDeg) > MIN_TURN_DEG && fix.accuracyM <= MAX_COURSE_ACCURACY_M
 }
 
 /** A reported speed of 0 suggests standing, so it doubles the minimum. */

@@ -64,6 +64,13 @@ test('measures a circle of 30 m radius within 2%', () => {
   expect(Math.abs(measureDistance(fixes) / (60 * Math.PI) - 1)).toBeLessThan(0.02)
 })
 
+test('a U-turn that the course reports loses at most one step', () => {
+  const fixes = createTrack(60, 1).map(({ epochMs }, index) =>
+    createFix(epochMs, 30 - Math.abs(30 - index), { speedMps: 1, courseDeg: index > 30 ? 180 : 0 })
+  )
+  expect(measureDistance(fixes)).toBeCloseTo(59, 3)
+})
+
 test('a stretch with accuracy worse than 50 m is not counted, then or later', () => {
   const fixes = createTrack(120, 1).map((fix, index) =>
     index > 40 && index < 80 ? { ...fix, accuracyM: 51 } : fix
