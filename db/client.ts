@@ -24,7 +24,8 @@ export interface Database {
   write<Result>(changedTables: readonly TableName[], task: SqlTask<Result>): Promise<Result>
   /** As `write`, for a deletion by the user: also removes the deleted bytes from the WAL file. */
   erase<Result>(changedTables: readonly TableName[], task: SqlTask<Result>): Promise<Result>
-  eraseAllRows(): Promise<void>
+  /** `insertInitialRows` runs in the same transaction. */
+  eraseAllRows(insertInitialRows?: SqlTask<void>): Promise<void>
   getByteCount(): Promise<number>
   subscribe(listener: (changedTables: readonly TableName[]) => void): () => void
 }
@@ -74,9 +75,12 @@ export function createDatabase(openConnection: OpenSqlConnection): Database {
       await read(truncateWal)
       return result
     },
-    async eraseAllRows() {
+    async eraseAllRows(insertInitialRows) {
       const statements = TABLE_NAMES.map((tableName) => `DELETE FROM ${tableName};`).join('')
-      await write(TABLE_NAMES, (sql) => sql.execAsync(statements))
+      await write(TABLE_NAMES, async (sql) => {
+        await sql.execAsync(statements)
+        await insertInitialRows?.(sql)
+      })
       // VACUUM needs free space. Without it the file stays large, but its pages are zeroed.
       await read((sql) => sql.execAsync('VACUUM')).catch(() => undefined)
       await read(truncateWal)

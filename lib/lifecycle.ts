@@ -1,4 +1,5 @@
 import type { ModuleContext, ReadonlyStore, RuntimeModule } from '@/lib/module'
+import { storeSettingsAfterErasure } from '@/lib/settings'
 import { createStoredValue } from '@/lib/stored-value'
 import { createMutex } from '@/lib/utils/mutex'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
@@ -28,7 +29,7 @@ export interface Lifecycle {
 }
 
 export function createLifecycle(
-  { services, database, settings }: ModuleContext,
+  { services, database }: ModuleContext,
   modules: readonly RuntimeModule[]
 ): Lifecycle {
   const store = createStore<LifecycleState>(() => ({ status: 'stopped', error: null }))
@@ -61,9 +62,7 @@ export function createLifecycle(
       awaitWithTimeout(clock, notifications.dismissAllNotifications(), CACHE_TIMEOUT_MS),
       awaitWithTimeout(clock, system.clearHttpCache(), CACHE_TIMEOUT_MS),
     ])
-    await database.eraseAllRows()
-    // The permissions survive, so monitoring would otherwise start to store new data at once.
-    await settings.updateSettings({ monitoring: false })
+    await database.eraseAllRows(storeSettingsAfterErasure)
     const failure = results.find((result) => result.status === 'rejected')
     if (failure) throw failure.reason
   }

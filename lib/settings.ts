@@ -1,9 +1,13 @@
 import type { Database } from '@/db/client'
+import { setValue } from '@/db/key-values'
+import type { SqlConnection } from '@/db/sql'
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 import type { Notices } from '@/lib/notices'
 import { createStoredValue } from '@/lib/stored-value'
 import * as v from 'valibot'
 import { createStore } from 'zustand/vanilla'
+
+const STORAGE_KEY = 'settings'
 
 export const SETTING_RANGES = {
   floorThresholdM: { min: 2, max: 10, step: 0.5, defaultValue: 3 },
@@ -70,7 +74,7 @@ export interface SettingsModule extends RuntimeModule {
 }
 
 export function createSettings(database: Database, notices: Notices): SettingsModule {
-  const storedSettings = createStoredValue(database, 'settings', settingsSchema)
+  const storedSettings = createStoredValue(database, STORAGE_KEY, settingsSchema)
   const store = createStore<Settings>(() => DEFAULT_SETTINGS)
 
   async function updateSettings(changes: Partial<Settings>): Promise<void> {
@@ -102,6 +106,11 @@ export function createSettings(database: Database, notices: Notices): SettingsMo
       return updateSettings({ ...DEFAULT_SETTINGS, monitoring, snoozedAt })
     },
   }
+}
+
+/** The permissions survive an erasure, so monitoring would otherwise store new data at once. */
+export function storeSettingsAfterErasure(sql: SqlConnection): Promise<void> {
+  return setValue(sql, STORAGE_KEY, { ...DEFAULT_SETTINGS, monitoring: false })
 }
 
 function createRangeSchema(name: keyof typeof SETTING_RANGES): v.GenericSchema<number, number> {

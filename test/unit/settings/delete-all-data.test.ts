@@ -32,6 +32,7 @@ function containsPlaceName(device) {
 function expectErased({ runtime, device }) {
   expect(runtime.lifecycle.store.getState().status).toBe('ready')
   expect(runtime.onboarding.store.getState()).toEqual({ step: 'introduction', isComplete: false })
+  expect(runtime.settings.store.getState().monitoring).toBe(false)
   expect(runtime.places.store.getState().places).toEqual([])
   expect(runtime.walk.store.getState().activeWalk).toBeNull()
   expect([...device.walk.frameStore.files.keys()]).toEqual([])
