@@ -57,6 +57,8 @@ export async function createSimulation(seed: number) {
     quietHours: null as QuietHours | null,
     /** Monotonic time since which nothing has kept `quietHours` from reaching the watch. */
     watchSyncStartMs: 0,
+    /** By `peakG`, the sequence number at which the watch detected that shake. */
+    watchShakes: new Map<number, number>(),
     erasure: null as Erasure | null,
     totals: { actions: 0, faults: 0, kills: 0, midWriteKills: 0, remarks: 0, frames: 0 },
     logAction(description: string) {

@@ -53,13 +53,15 @@ export function observeAcknowledgements(simulation: Simulation, app: App) {
 }
 
 /** A remark in the watch's outbox may reach the log at any time, except after an erasure. */
-export function observeWatchOutbox({ watch, history, totals, logAction }: Simulation) {
+export function observeWatchOutbox(simulation: Simulation) {
+  const { watch, watchShakes, history, totals, logAction } = simulation
   watch.session.store.subscribe(({ outbox }) => {
     for (const { id, event } of outbox) {
       if (history.hasKey(`log/remark/${id}`)) continue
       logAction(`  watch detected kind=${event.kind} id=${id}`)
       totals.remarks++
       history.beginWrite(`log/remark/${id}`, true)
+      if (event.kind === 'shake') watchShakes.set(event.peakG, history.createSequenceNumber())
     }
   })
 }

@@ -75,10 +75,13 @@ export async function checkErasedData(simulation: Simulation) {
   ]
   for (const { type, name } of await readTable(simulation, 'sqlite_schema', 'type, name')) {
     const rows = type === 'table' ? await readTable(simulation, name) : []
-    // A watch that has not heard of the erasure makes new remarks. The write history checks old ones.
-    remainders.push(
-      ...rows.filter(({ key, source }) => !FIRST_RUN_KEYS.includes(key) && source !== 'watch')
-    )
+    remainders.push(...rows.filter((row) => !isExpectedAfterErasure(simulation, row)))
   }
   assertInvariant(remainders.length === 0, `Survived erasure: ${JSON.stringify(remainders)}`)
+}
+
+/** A watch that has not heard of the erasure makes new remarks. The write history checks old ones. */
+function isExpectedAfterErasure({ erasure, watchShakes }: Simulation, { key, json, source }) {
+  if (key !== 'lastShake') return FIRST_RUN_KEYS.includes(key) || source === 'watch'
+  return watchShakes.get(JSON.parse(json).peakG) > erasure.erasedSequenceNumber
 }
