@@ -10,9 +10,19 @@ const COOLDOWN_BOUNDARY_STEPS = [1.5, 1].flatMap((aftershockG) => [
   createConstant([0, 0, -1], 28_200),
 ])
 
+/** A walk of a few steps, which is silent, and a constant load, which is not. */
+const GAIT_BOUNDARY_STEPS = [
+  createConstant([0, 0, -1], 5000),
+  ...[1.3, 2.1, 2.1, 2.1].map((footfallG) =>
+    createCycle(520, 1000, (progress) => [0, 0, -0.7 - footfallG * progress ** 8])
+  ),
+  createConstant([0, 0, -1], 3000),
+  createConstant([0, 0, -3], 6000),
+]
+
 /** Jolts, gaits, shakes and falls in random order, with rests that do or do not end the cooldown. */
 export function createShakeSteps(seed: number): DetectorStep[] {
-  if (seed === 0) return COOLDOWN_BOUNDARY_STEPS
+  if (seed === 0) return [...COOLDOWN_BOUNDARY_STEPS, ...GAIT_BOUNDARY_STEPS]
   const { selectOption, selectNumber } = createRandomSource(seed)
 
   const createJolt: CreateSegment = () => [

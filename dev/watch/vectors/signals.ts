@@ -21,7 +21,7 @@ export function createFloorSteps(seed: number): DetectorStep[] {
 
   const createTrip: CreateSegment = () => [
     createRamp(
-      selectOption(-1, 1) * selectOption(0.8, 1.5, 2.4, 3.2, 6, 18),
+      selectOption(-1, 1) * selectOption(0.8, 1.5, 2.4, 3.2, 6, 16),
       selectOption(1, 4, 12, 30, 90, 300) * 1000
     ),
     createRamp(0, 5 * intervalMs, Math.ceil(selectOption(1000, 5000, 5000) / intervalMs)),
