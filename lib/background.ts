@@ -2,6 +2,7 @@ import type { CancelTimer } from '@/lib/device/clock'
 import type { BackgroundAction, ServiceNotification } from '@/lib/device/system'
 import type { FeatureContext } from '@/lib/feature-context'
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
+import type { Places } from '@/lib/places'
 import { getExitBlocker } from '@/lib/places/availability'
 import { getSnoozeEndMs } from '@/lib/remarks/silence'
 import { describeService } from '@/lib/service-notification'
@@ -26,6 +27,7 @@ export interface BackgroundMonitoring extends RuntimeModule {
 }
 
 interface BackgroundContext extends FeatureContext {
+  places: Places
   walk: WalkRecorder
 }
 
@@ -34,7 +36,7 @@ interface BackgroundContext extends FeatureContext {
  * tracker's updates keep the process running, and this module only reports when they cannot.
  */
 export function createBackgroundMonitoring(context: BackgroundContext): BackgroundMonitoring {
-  const { services, settings, permissions, remarks, location, walk } = context
+  const { services, settings, permissions, remarks, location, places, walk } = context
   const { background, appState, clock } = services
   const store = createStore<BackgroundState>(() => ({ limitation: null }))
   let subscriptions: Unsubscribe[] = []
@@ -102,12 +104,13 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
     store,
     renewService,
     async start() {
-      const inputs = [appState, permissions.store, settings.store, location.store, walk.store]
+      const inputModules = [permissions, settings, location, places, walk]
       subscriptions = [
         background.subscribeToActions(handleAction),
         appState.subscribe(renewService),
         permissions.store.subscribe(renewService),
-        ...inputs.map((input) => input.subscribe(updateExecution)),
+        appState.subscribe(updateExecution),
+        ...inputModules.map((module) => module.store.subscribe(updateExecution)),
       ]
       updateExecution()
     },
@@ -119,11 +122,12 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
   }
 }
 
-function hasActiveDetector({ settings, permissions }: BackgroundContext): boolean {
+function hasActiveDetector({ settings, permissions, places }: BackgroundContext): boolean {
   const currentSettings = settings.store.getState()
   const { monitoring, floorOn, shakeOn, magnetOn } = currentSettings
   if (monitoring && (floorOn || shakeOn || magnetOn) && permissions.hasPermission('motion'))
     return true
+  if (places.store.getState().places.length === 0) return false
   return getExitBlocker(currentSettings, permissions.store.getState().locationWhenInUse) === null
 }
 

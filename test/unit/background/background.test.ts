@@ -3,6 +3,12 @@ import { fillStatuses } from '@/dev/fakes/permissions'
 import { HOUR_MS } from '@/lib/utils/time'
 import { launchRuntime } from '@/test/support/runtime'
 
+const addHome = (runtime) =>
+  runtime.places.addPlace(
+    { name: 'Home', reminderText: '', radiusM: 150 },
+    { lat: 51.5, lon: -0.1 }
+  )
+
 async function launchPhone(platform, prepareDevice = (_device) => {}) {
   const device = await createNodeDevice({ platform })
   const startService = jest.spyOn(device.services.background, 'startService')
@@ -57,12 +63,24 @@ describe('Android', () => {
 
   test('the service stops when every detector is off', async () => {
     const { runtime, readState, startService } = await launchPhone('android')
+    await addHome(runtime)
     startService.mockClear()
     await runtime.settings.updateSettings({ floorOn: false, shakeOn: false, magnetOn: false })
     expect(await readState()).toMatchObject({ isServiceRunning: true })
     await runtime.settings.updateSettings({ placeExitOn: false })
     expect(await readState()).toMatchObject({ isServiceRunning: false })
     expect(startService).not.toHaveBeenCalled()
+  })
+
+  test('with only location permitted, the service runs only while there is a place', async () => {
+    const { runtime, readState } = await launchPhone('android', ({ permissions }) => {
+      permissions.store.setState({ motion: 'blocked' })
+    })
+    expect(await readState()).toEqual({ isServiceRunning: false, limitation: null })
+    const home = await addHome(runtime)
+    expect(await readState()).toMatchObject({ isServiceRunning: true })
+    await runtime.places.removePlace(home.id)
+    expect(await readState()).toMatchObject({ isServiceRunning: false })
   })
 
   test('a background launch starts the service only once the app is opened', async () => {
