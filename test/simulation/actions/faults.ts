@@ -55,7 +55,7 @@ function breakService(simulation: Simulation) {
   })
 }
 
-function breakHalfOfServices(simulation: Simulation) {
+export function breakHalfOfServices(simulation: Simulation) {
   const { random } = simulation
   const paths = SERVICE_PATHS.filter(() => random.sampleBoolean())
   const mode = random.sampleItem(['throw', 'stall', 'hang'] as const)

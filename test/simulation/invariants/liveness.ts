@@ -3,6 +3,7 @@ import { shakePhone } from '@/dev/world/sensor-scenarios'
 import { walkMeasuredDistance } from '@/dev/world/walk-scenarios'
 import { HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
 import { PERSON, setScene } from '@/test/simulation/actions/activities'
+import { breakHalfOfServices } from '@/test/simulation/actions/faults'
 import { askQuestion } from '@/test/simulation/actions/home'
 import { restoreDefaults, updateSettings } from '@/test/simulation/actions/settings'
 import { stopWalk } from '@/test/simulation/actions/walk'
@@ -21,6 +22,7 @@ const SPEECH_TIMEOUT_MS = 20_000
 export async function checkLiveness(simulation: Simulation) {
   const { clock, device, world } = simulation
   simulation.logAction('checkLiveness')
+  if (simulation.random.sampleBoolean()) await exerciseBrokenServices(simulation)
   const app = await recoverApp(simulation)
   await checkDeferredDeletions(simulation)
   world.setRunning(true)
@@ -42,6 +44,18 @@ export async function checkLiveness(simulation: Simulation) {
   device.system.store.setState({ isForeground: true })
   updateSettings(simulation, app, { monitoring: true })
   await waitForCommands(simulation)
+}
+
+/** A kill resets any state that a fault has corrupted, so this process meets a fault for certain. */
+async function exerciseBrokenServices(simulation: Simulation) {
+  const { clock, world } = simulation
+  const app = await recoverApp(simulation)
+  breakHalfOfServices(simulation)
+  world.setRunning(true)
+  void runCommand(simulation, 'startWalk', app.runtime.walk.startWalk)
+  askQuestion(simulation, app, 'Is it raining?')
+  await clock.advanceUntilSettled(Promise.all([shakePhone(world), walkMeasuredDistance(world, 12)]))
+  world.setRunning(false)
 }
 
 async function recoverApp(simulation: Simulation): Promise<App> {
