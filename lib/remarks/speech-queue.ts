@@ -101,7 +101,10 @@ export function createSpeechQueue({ services, settings, notices }: ModuleContext
   }
 
   function enqueueRequest(request: SpeechRequest): void {
-    if (pendingRequests.length === MAX_PENDING_COUNT) removeRequest(0).onOutcome?.('queueOverflow')
+    if (pendingRequests.length === MAX_PENDING_COUNT) {
+      const lowPriorityIndex = pendingRequests.findIndex(({ hasPriority }) => !hasPriority)
+      removeRequest(Math.max(0, lowPriorityIndex)).onOutcome?.('queueOverflow')
+    }
     pendingRequests.push(request)
     store.setState({ pendingCount: pendingRequests.length })
     startDraining()

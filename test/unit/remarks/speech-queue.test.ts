@@ -135,3 +135,10 @@ test('a hazard that has been pending for 10 s is not spoken', async () => {
   resumeSpeech()
   expect(await readOutcomes()).toEqual(['cancelled', 'spoken', 'spoken'])
 })
+
+test('an overflow drops a detector remark rather than an older answer', async () => {
+  await publishRemarks('floor', 'playing')
+  await publishRemarks('answer', 'answer')
+  await publishRemarks('shake', 'first', 'second', 'third')
+  expect(await readOutcomes()).toEqual(['spoken', 'spoken', 'queueOverflow', 'spoken', 'spoken'])
+})
