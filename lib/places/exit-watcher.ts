@@ -52,7 +52,7 @@ export function watchPlaceExits(
     if (stepCount === null || previousStepCount === null) return
     if (stepCount - previousStepCount < MIN_WALKING_STEP_COUNT) return
     const { places } = repository.store.getState()
-    if (isNearPlace || places.some((place) => place.insideState === 'inside')) raiseRate()
+    if (isNearPlace || places.some((place) => place.insideState !== 'outside')) raiseRate()
   }
 
   function raiseRate(): void {

@@ -219,3 +219,14 @@ test('deleting all data during an exit leaves no place, remark or notification',
   expect(await readRemarks()).toEqual([])
   expect(device.system.store.getState().notifications).toEqual([])
 })
+
+test('leaving a small place just after detection has resumed is announced', async () => {
+  const { device, clock, runtime, readRemarks } = await launchRuntime()
+  const { world } = attachWorld(device)
+  await runtime.places.addPlace({ ...HOME, radiusM: 50 }, world.state)
+  await clock.advanceTime(1000)
+  await runtime.settings.updateSettings({ placeExitOn: false })
+  await runtime.settings.updateSettings({ placeExitOn: true })
+  await clock.advanceUntilSettled(walkStraight(world, 200))
+  expect(await readRemarks('placeExit')).toHaveLength(1)
+})
