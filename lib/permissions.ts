@@ -36,7 +36,7 @@ export function isPermitted(status: PermissionStatus): boolean {
   return status === 'granted' || status === 'approximate' || status === 'notApplicable'
 }
 
-export function requiresSystemSettings(status: PermissionStatus): boolean {
+function requiresSystemSettings(status: PermissionStatus): boolean {
   return status === 'blocked' || status === 'approximate'
 }
 

@@ -24,8 +24,6 @@ export const placeDetailsSchema = v.object({
   reminderText: createTextSchema('reminder', MAX_REMINDER_LENGTH),
 })
 
-export { countCharacters }
-
 function createTextSchema(fieldLabel: string, maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),

@@ -15,12 +15,8 @@ export const SUGGESTED_QUESTIONS = [
 
 export type QuestionTextError = 'empty' | 'tooLong'
 
-export function getQuestionLength(text: string): number {
-  return countCharacters(text)
-}
-
 export function validateQuestionText(text: string): QuestionTextError | null {
-  const length = getQuestionLength(text)
+  const length = countCharacters(text)
   if (length === 0) return 'empty'
   return length > MAX_QUESTION_LENGTH ? 'tooLong' : null
 }

@@ -1,5 +1,6 @@
 import { EXIT_PHRASINGS, formatExitRemark } from '@/lib/places/phrases'
-import { countCharacters, DEFAULT_PLACE_DETAILS, placeDetailsSchema } from '@/lib/places/schema'
+import { DEFAULT_PLACE_DETAILS, placeDetailsSchema } from '@/lib/places/schema'
+import { countCharacters } from '@/lib/utils/characters'
 import * as v from 'valibot'
 
 function listMessages(fields: object) {

@@ -1,5 +1,6 @@
-import { getQuestionLength, SUGGESTED_QUESTIONS } from '@/lib/replies/question-text'
+import { SUGGESTED_QUESTIONS } from '@/lib/replies/question-text'
 import { classifyQuestion } from '@/lib/replies/topics'
+import { countCharacters } from '@/lib/utils/characters'
 import questionsByTopic from '@/test/unit/replies/questions-by-topic.json'
 import fc from 'fast-check'
 
@@ -62,5 +63,5 @@ test('returns distinct topics for arbitrary text', () => {
 })
 
 test.each(['a', '🙂', '👍🏽', '❤️', '🇬🇧', '👨‍👩‍👧‍👦'])('counts %s as one character', (character) => {
-  expect(getQuestionLength(` ${character.repeat(3)} `)).toBe(3)
+  expect(countCharacters(` ${character.repeat(3)} `)).toBe(3)
 })
