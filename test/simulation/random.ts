@@ -1,7 +1,5 @@
 import { hash } from 'node:crypto'
 
-export type Random = ReturnType<typeof createRandom>
-
 export function createRandom(seed: number) {
   let sampleCount = 0
   const sampleFraction = () =>
