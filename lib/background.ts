@@ -39,6 +39,7 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
   const { services, settings, permissions, remarks, location, places, walk } = context
   const { background, appState, clock } = services
   const store = createStore<BackgroundState>(() => ({ limitation: null }))
+  const pendingCalls = new Set<Promise<void>>()
   let subscriptions: Unsubscribe[] = []
   let cancelSnoozePoll: CancelTimer | undefined
   /** The latest request for the service, or null while it is not needed. */
@@ -78,7 +79,9 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
 
   async function tryServiceCall(callService: () => Promise<void>): Promise<boolean> {
     try {
-      await awaitWithTimeout(clock, callService(), SERVICE_TIMEOUT_MS)
+      const call = awaitWithTimeout(clock, callService(), SERVICE_TIMEOUT_MS)
+      pendingCalls.add(call)
+      await call.finally(() => pendingCalls.delete(call))
       return true
     } catch {
       return false
@@ -117,7 +120,7 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
     async stop() {
       for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
       store.setState({ limitation: null })
-      await updateService(false)
+      await Promise.allSettled([updateService(false), ...pendingCalls])
     },
   }
 }

@@ -166,3 +166,11 @@ describe('iOS', () => {
     expect(await readState()).toMatchObject({ limitation: null })
   })
 })
+
+test('stopping while a service call hangs leaves no timer', async () => {
+  const { runtime, clock, listOpenResources } = await launchPhone('android', (device) => {
+    device.services.background.startService = () => new Promise(() => {})
+  })
+  await clock.advanceUntilSettled(runtime.lifecycle.stopRuntime())
+  expect(listOpenResources()).toEqual([])
+})
