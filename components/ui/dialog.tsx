@@ -30,11 +30,10 @@ export function Dialog({ title, role, onDismiss, actions, children }: DialogProp
           className="absolute inset-0 bg-scrim"
         />
         <Card className="w-full max-w-sm shrink rounded-3xl p-0">
-          {/* In Yoga a growing child would stretch the card to the screen's height. */}
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
-            className="grow-0"
+
             contentContainerClassName="gap-3 px-5 pb-2 pt-5">
             <Text variant="heading">{title}</Text>
             {children}

@@ -19,9 +19,9 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 flex-row p-[3px] active:opacity-70">
+            className="min-h-11 flex-1 p-[3px] active:opacity-70">
             <View
-              className={`flex-1 items-center justify-center rounded-[10px] border px-1 py-1 ${isSelected ? 'border-border bg-card' : 'border-transparent bg-muted'}`}>
+              className={`grow items-center justify-center rounded-[10px] border px-1 py-1 ${isSelected ? 'border-border bg-card' : 'border-transparent bg-muted'}`}>
               <Text
                 className={`text-center font-sans-medium ${isSelected ? 'text-foreground' : 'text-muted-foreground'}`}>
                 {option.label}
