@@ -16,7 +16,7 @@ export function LastShake({ value }: { value?: number }): ReactElement {
   const ageText = useCurrentTime((epochMs) => formatAge(epochMs - (shakeAt ?? epochMs)))
   return (
     <>
-      {peakG ? <Measurement value={peakG.toFixed(1)} unit="g" /> : <Measurement value="—" />}
+      {peakG ? <Measurement value={peakG.toFixed(1)} unit="g" /> : <Measurement value="–" />}
       <Text variant="caption">{peakG ? ageText : 'none so far'}</Text>
     </>
   )

@@ -1,5 +1,6 @@
 import { LastShake } from '@/components/home/last-shake'
 import { Card } from '@/components/ui/card'
+import { Measurement } from '@/components/ui/measurement'
 import { Text } from '@/components/ui/text'
 import { useRuntime } from '@/hooks/use-runtime'
 import { useVisibleStore } from '@/hooks/use-visible-store'
@@ -35,9 +36,12 @@ export function SensorTile({ name, label, TileValue }: TileDefinition): ReactEle
       {/* Only the last shake is live without a value. */}
       {value === null && status === 'live' ? <LastShake /> : null}
       {value === null && status !== 'live' ? (
-        <Text className="mt-1 font-sans-medium text-xs">
-          {needsLocation ? 'Needs location access' : STATUS_TEXTS[status]}
-        </Text>
+        <>
+          <Measurement value="–" />
+          <Text variant="caption">
+            {needsLocation ? 'Needs location access' : STATUS_TEXTS[status]}
+          </Text>
+        </>
       ) : null}
     </Card>
   )

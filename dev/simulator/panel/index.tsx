@@ -19,10 +19,10 @@ const SECTIONS = Object.entries({
   Camera: WalkSection,
   Location: LocationSection,
   Questions: QuestionsSection,
-  Time: TimeSection,
-  Recordings: RecordingSection,
   Hardware: HardwareSection,
   Permissions: PermissionsSection,
+  Time: TimeSection,
+  Recordings: RecordingSection,
 })
 
 export function ControlPanel({ onClose }: { onClose(): void }): ReactElement {
