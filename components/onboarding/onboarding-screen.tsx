@@ -1,4 +1,5 @@
 import { Companion } from '@/components/brand/companion'
+import { DoubleTapGuard } from '@/components/navigation/double-tap-guard'
 import { StepActions } from '@/components/onboarding/step-actions'
 import { STEP_CONTENT } from '@/components/onboarding/step-content'
 import { StepProgress } from '@/components/onboarding/step-progress'
@@ -40,35 +41,37 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen hasBottomInset>
-      {isIntroduction ? null : <StepProgress step={step} />}
-      <ScrollView
-        ref={scrollView}
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow">
-        <View className="grow gap-2 px-4 pb-3">
-          <View className={`grow gap-2 ${isCompanionInline ? 'flex-row-reverse items-end' : ''}`}>
-            <View className={isCompanionInline ? 'shrink-0' : 'grow items-center justify-center'}>
-              <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+      <DoubleTapGuard contentKey={step}>
+        {isIntroduction ? null : <StepProgress step={step} />}
+        <ScrollView
+          ref={scrollView}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow">
+          <View className="grow gap-2 px-4 pb-3">
+            <View className={`grow gap-2 ${isCompanionInline ? 'flex-row-reverse items-end' : ''}`}>
+              <View className={isCompanionInline ? 'shrink-0' : 'grow items-center justify-center'}>
+                <Companion state={pose} width={companionWidth} isAnimated={isVisible} />
+              </View>
+              <View className={`gap-2 ${isCompanionInline ? 'flex-1' : ''}`}>
+                <Text variant="eyebrow">
+                  {isIntroduction ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
+                </Text>
+                <Text variant={isShort ? 'heading' : 'display'}>{title}</Text>
+              </View>
             </View>
-            <View className={`gap-2 ${isCompanionInline ? 'flex-1' : ''}`}>
-              <Text variant="eyebrow">
-                {isIntroduction ? 'Welcome to Clamour' : PERMISSION_DISPLAY[step].label}
-              </Text>
-              <Text variant={isShort ? 'heading' : 'display'}>{title}</Text>
-            </View>
+            <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
+            <ListCard>
+              {rows.map((row) => (
+                <ListRow key={row.title} {...row} />
+              ))}
+            </ListCard>
           </View>
-          <Text className="mb-1 text-md text-muted-foreground">{message}</Text>
-          <ListCard>
-            {rows.map((row) => (
-              <ListRow key={row.title} {...row} />
-            ))}
-          </ListCard>
-        </View>
-        {/* Below the disclosures, so that a small screen cannot hide one behind the button. */}
-        {isIntroduction ? <StepActions step={step} /> : null}
-      </ScrollView>
-      {isIntroduction ? null : <StepActions step={step} />}
+          {/* Below the disclosures, so that a small screen cannot hide one behind the button. */}
+          {isIntroduction ? <StepActions step={step} /> : null}
+        </ScrollView>
+        {isIntroduction ? null : <StepActions step={step} />}
+      </DoubleTapGuard>
     </Screen>
   )
 }

@@ -1,9 +1,8 @@
 import { LinkRow } from '@/components/settings/link-row'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { ListCard } from '@/components/ui/list-row'
-import { useRuntime } from '@/hooks/use-runtime'
+import { useOpenUrl } from '@/hooks/use-open-url'
 import type { ReactElement } from 'react'
-import { Linking } from 'react-native'
 
 const CREDITS = [
   {
@@ -35,14 +34,7 @@ const CREDITS = [
 ]
 
 export function CreditsScreen(): ReactElement {
-  const { notices } = useRuntime()
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() =>
-      notices.showNotice({ severity: 'warning', title: 'Couldn’t open your browser', message: url })
-    )
-  }
-
+  const openUrl = useOpenUrl()
   return (
     <SettingsPage title="Credits" introduction="Clamour is built on other people’s open work.">
       <ListCard>

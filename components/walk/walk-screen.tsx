@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '@/components/navigation/double-tap-guard'
 import { Screen } from '@/components/ui/screen'
 import { RecordingView } from '@/components/walk/recording-view'
 import { StartView } from '@/components/walk/start-view'
@@ -13,11 +14,13 @@ export function WalkScreen(): ReactElement {
   const accuracyM = useGpsAccuracy(isLive)
   return (
     <Screen>
-      {activeWalk ? (
-        <RecordingView activeWalk={activeWalk} accuracyM={accuracyM} isCameraActive={isLive} />
-      ) : (
-        <StartView accuracyM={accuracyM} />
-      )}
+      <DoubleTapGuard contentKey={activeWalk ? 'recording' : 'start'}>
+        {activeWalk ? (
+          <RecordingView activeWalk={activeWalk} accuracyM={accuracyM} isCameraActive={isLive} />
+        ) : (
+          <StartView accuracyM={accuracyM} />
+        )}
+      </DoubleTapGuard>
     </Screen>
   )
 }

@@ -51,14 +51,19 @@ test('acceptance 7: without the model, a typed question gets a compass answer wi
 })
 
 test('a dictated question is transcribed live and answered by the model', async ({ launchApp }) => {
-  const { phone, panel, remarkRows, utterances } = await launchApp()
+  const { page, phone, panel, remarkRows, utterances } = await launchApp()
   await panel.getByRole('combobox', { name: 'Stand-in model' }).selectOption('available')
   await panel.getByRole('textbox', { name: 'Phrase to dictate' }).fill('how high up am I')
 
   await phone.getByRole('button', { name: 'Ask by voice' }).click()
   await expect(phone.getByTestId('live-transcript')).toHaveText('Listening…')
-  await panel.getByRole('button', { name: 'Dictate' }).click()
-  await expect(phone.getByTestId('live-transcript')).toContainText('how')
+  // The partial transcript is brief, so it is checked on every frame from before the press.
+  await Promise.all([
+    page.waitForFunction(() =>
+      document.querySelector('[data-testid=live-transcript]')?.textContent?.startsWith('how')
+    ),
+    panel.getByRole('button', { name: 'Dictate' }).click(),
+  ])
   await expect(remarkRows.first()).toContainText(/how high up am I.*your reference.*Generated/)
   await expect(utterances.first()).toContainText('your reference')
 })

@@ -106,6 +106,24 @@ test('a walk that is killed keeps its frames, resumes, and can be deleted', asyn
   await expect(app.panel.getByText('No image files stored')).toBeVisible()
 })
 
+test('the second tap of a double tap on Start does not press Stop', async ({ launchApp }) => {
+  const { page, phone, openTab } = await launchApp()
+  await openTab('Walk')
+  // Hit-tests Stop in the first frame that shows it, as a timed tap could come too late.
+  const [hitTest] = await Promise.all([
+    page.waitForFunction(() => {
+      const button = document.querySelector('[aria-label=Stop]')
+      if (!button) return null
+      const { x, y, width, height } = button.getBoundingClientRect()
+      return { isHit: button.contains(document.elementFromPoint(x + width / 2, y + height / 2)) }
+    }),
+    pressButton(phone, 'Start'),
+  ])
+  expect(await hitTest.jsonValue()).toEqual({ isHit: false })
+  await pressButton(phone, 'Stop')
+  await expect(phone.getByText('No frames in this walk')).toBeVisible()
+})
+
 async function startWalk({ phone, openTab }: AppDriver) {
   await openTab('Walk')
   await phone.getByText('Good GPS signal').waitFor()
