@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test'
 
 export { expect }
 
-export function createAppDriver(page: Page) {
+function createAppDriver(page: Page) {
   const phone = page.getByRole('main', { name: 'Phone' })
   const panel = page.getByRole('complementary', { name: 'Simulator' })
   return {
@@ -29,13 +29,13 @@ export function createAppDriver(page: Page) {
 
 export type AppDriver = ReturnType<typeof createAppDriver>
 
-export interface LaunchOptions {
+interface LaunchOptions {
   /** `pending` stays on the first screen of first run. */
   firstRun?: 'granted' | 'skipped' | 'pending'
 }
 
 /** Opens a fresh install of the app in the simulator. */
-export async function openApp(page: Page, { firstRun = 'granted' }: LaunchOptions = {}) {
+async function openApp(page: Page, { firstRun = 'granted' }: LaunchOptions = {}) {
   await page.goto('/')
   const app = createAppDriver(page)
   if (firstRun !== 'pending') await completeFirstRun(app, firstRun)
