@@ -6,7 +6,11 @@ import { createSimulator } from '@/dev/simulator/create-simulator'
 import { SimulatorShell } from '@/dev/simulator/simulator-shell'
 import { TimePicker } from '@/dev/simulator/time-picker'
 import { registerRootComponent } from 'expo'
+import { colorScheme } from 'nativewind'
 import type { ReactElement } from 'react'
+
+// In an exported web build, NativeWind otherwise starts in the light scheme.
+colorScheme.set('system')
 
 const simulator = createSimulator()
 const deviceViews = { CameraPreview, TimePicker }

@@ -48,7 +48,7 @@ export function OnboardingScreen(): ReactElement {
           tabIndex={0}
           alwaysBounceVertical={false}
           contentContainerClassName="grow">
-          <View className="grow gap-2 px-4 pb-3">
+          <View className="grow gap-2 px-4 pb-1 pt-2">
             <View className={`grow gap-2 ${isCompanionInline ? 'flex-row-reverse items-end' : ''}`}>
               <View className={isCompanionInline ? 'shrink-0' : 'grow items-center justify-center'}>
                 <Companion state={pose} width={companionWidth} isAnimated={isVisible} />

@@ -10,6 +10,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.slow()
     await page.emulateMedia({ colorScheme })
     const app = await launchApp({ firstRun: 'pending' })
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme)
     await visitEveryScreen(app, async (screenName) => {
       expect.soft(await listViolations(app, 'main'), screenName).toEqual([])
     })

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup'
 
+import { cleanup } from '@testing-library/react-native/pure'
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 jest.requireActual('react-native-reanimated').setUpTests()
 
@@ -19,6 +21,8 @@ beforeEach(() => {
 })
 
 afterEach(() => {
+  // The automatic cleanup yields first, which lets a library's real timer fire outside `act`.
+  cleanup()
   const messages = consoleSpies.flatMap((spy) => spy.mock.calls.map(([message]) => message))
   for (const spy of consoleSpies) spy.mockRestore()
   expect(messages).toEqual([])
