@@ -3,7 +3,7 @@ import { createEmitter, type Emitter } from '@/lib/utils/emitter'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** A `stalled` sensor reports itself as available and delivers nothing. */
-export type SensorCondition = 'working' | 'stalled' | 'unavailable'
+type SensorCondition = 'working' | 'stalled' | 'unavailable'
 
 export interface FakeSensors {
   service: Sensors

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 const DURATION_PER_CHARACTER_MS = 45
 const MAX_TRANSCRIPT_LENGTH = 200
 
-export interface TranscriptEntry {
+interface TranscriptEntry {
   index: number
   text: string
   rate: number

@@ -4,7 +4,7 @@ import type { Services } from '@/lib/services'
 import { createEmitter } from '@/lib/utils/emitter'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export interface FakeSystemState {
+interface FakeSystemState {
   isForeground: boolean
   isOnline: boolean
   isBatteryLow: boolean

@@ -7,7 +7,7 @@ const MAX_LISTENING_DURATION_MS = 30_000
 const FINAL_TRANSCRIPT_TIMEOUT_MS = 2000
 const REQUIRED_PERMISSIONS = ['microphone', 'speechRecognition'] as const
 
-export type DictationPermission = (typeof REQUIRED_PERMISSIONS)[number]
+type DictationPermission = (typeof REQUIRED_PERMISSIONS)[number]
 
 /** A permission name means that the permission is missing. */
 export type DictationError =
