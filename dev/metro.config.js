@@ -4,6 +4,8 @@ const path = require('node:path')
 
 const repositoryRoot = path.resolve(__dirname, '..')
 const config = getDefaultConfig(__dirname)
+// On two cores the default is one worker.
+config.maxWorkers = Math.max(2, config.maxWorkers)
 config.watchFolders = [repositoryRoot]
 config.resolver.assetExts.push('tflite', 'wasm')
 
