@@ -1,8 +1,6 @@
-import { MODEL_INPUT_SIZE, type ModelRunner } from '@/lib/device/camera'
+import { MODEL_INPUT_BYTE_COUNT, type ModelRunner } from '@/lib/device/camera'
 import type { Asset } from 'expo-asset'
 import type * as FastTflite from 'react-native-fast-tflite'
-
-const INPUT_BYTE_COUNT = 3 * MODEL_INPUT_SIZE ** 2
 
 interface ModelLibraries {
   Asset: Pick<typeof Asset, 'loadAsync'>
@@ -26,8 +24,10 @@ export function createModelRunner(
     async runModel({ buffer }) {
       if (!model) throw new Error('runModel requires a successful loadModel')
       // The library ignores an input of the wrong length and analyses the previous one again.
-      if (buffer.byteLength !== INPUT_BYTE_COUNT) {
-        throw new Error(`rgbBytes has ${buffer.byteLength} bytes, expected ${INPUT_BYTE_COUNT}`)
+      if (buffer.byteLength !== MODEL_INPUT_BYTE_COUNT) {
+        throw new Error(
+          `rgbBytes has ${buffer.byteLength} bytes, expected ${MODEL_INPUT_BYTE_COUNT}`
+        )
       }
       // The next run overwrites the output buffers, so they are copied.
       const [boxes, classIds, scores, detectionCount] = (await model.run([buffer])).map((output) =>

@@ -1,5 +1,5 @@
 import { createAppleReplyEngine } from '@/adapters/apple-reply-engine'
-import { createSpeechRecognizer } from '@/adapters/speech-recognizer'
+import { createSpeechRecognizer } from '@/adapters/speech/recognizer'
 import type { Clock } from '@/lib/device/clock'
 import type { Services } from '@/lib/services'
 import { createOpenMeteoSource, FORECAST_URL } from '@/lib/weather/open-meteo'

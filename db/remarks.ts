@@ -1,4 +1,4 @@
-import type { SqlConnection } from '@/db/sql'
+import { getFirstRow, type SqlConnection } from '@/db/sql'
 
 export const MAX_REMARK_COUNT = 5000
 
@@ -45,6 +45,12 @@ export interface RemarkQuery {
   beforeSequence?: number
 }
 
+interface PhoneRemarkQuery {
+  kind: RemarkKind
+  createdAt: number
+  toleranceMs: number
+}
+
 type RemarkRow = Omit<LoggedRemark, 'spoken' | 'hasWeather'> & {
   spoken: number
   hasWeather: number
@@ -63,6 +69,19 @@ export async function listRemarks(
     [...(kind ? [kind] : []), beforeSequence, limit]
   )
   return rows.map((row) => ({ ...row, spoken: row.spoken === 1, hasWeather: row.hasWeather === 1 }))
+}
+
+export async function hasPhoneRemark(
+  sql: SqlConnection,
+  { kind, createdAt, toleranceMs }: PhoneRemarkQuery
+): Promise<boolean> {
+  const row = await getFirstRow(
+    sql,
+    `SELECT 1 FROM remarks WHERE kind = ? AND source = 'phone' AND createdAt BETWEEN ? AND ?
+     LIMIT 1`,
+    [kind, createdAt - toleranceMs, createdAt + toleranceMs]
+  )
+  return Boolean(row)
 }
 
 /**

@@ -6,6 +6,7 @@ import type { Places } from '@/lib/places'
 import { getExitBlocker } from '@/lib/places/availability'
 import { getSnoozeEndMs } from '@/lib/remarks/silence'
 import { describeService } from '@/lib/service-notification'
+import { getEnabledDetectors } from '@/lib/settings'
 import type { Unsubscribe } from '@/lib/utils/emitter'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
 import type { WalkRecorder } from '@/lib/walk/types'
@@ -127,9 +128,8 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
 
 function hasActiveDetector({ settings, permissions, places }: BackgroundContext): boolean {
   const currentSettings = settings.store.getState()
-  const { monitoring, floorOn, shakeOn, magnetOn } = currentSettings
-  if (monitoring && (floorOn || shakeOn || magnetOn) && permissions.hasPermission('motion'))
-    return true
+  const hasSensorDetector = getEnabledDetectors(currentSettings).length > 0
+  if (hasSensorDetector && permissions.hasPermission('motion')) return true
   if (places.store.getState().places.length === 0) return false
   return getExitBlocker(currentSettings, permissions.store.getState().locationWhenInUse) === null
 }

@@ -1,9 +1,11 @@
 import type { Database } from '@/db/client'
 import { setValue } from '@/db/key-values'
 import type { SqlConnection } from '@/db/sql'
+import { SENSOR_DETECTOR_KINDS, type SensorDetectorKind } from '@/lib/detectors/events'
 import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 import type { Notices } from '@/lib/notices'
 import { createStoredValue } from '@/lib/stored-value'
+import { clampValue } from '@/lib/utils/numbers'
 import * as v from 'valibot'
 import { createStore } from 'zustand/vanilla'
 
@@ -108,6 +110,10 @@ export function createSettings(database: Database, notices: Notices): SettingsMo
   }
 }
 
+export function getEnabledDetectors(settings: Settings): SensorDetectorKind[] {
+  return SENSOR_DETECTOR_KINDS.filter((kind) => settings.monitoring && settings[`${kind}On`])
+}
+
 /** The permissions survive an erasure, so monitoring would otherwise store new data at once. */
 export function storeSettingsAfterErasure(sql: SqlConnection): Promise<void> {
   return setValue(sql, STORAGE_KEY, { ...DEFAULT_SETTINGS, monitoring: false })
@@ -115,6 +121,6 @@ export function storeSettingsAfterErasure(sql: SqlConnection): Promise<void> {
 
 function createRangeSchema(name: keyof typeof SETTING_RANGES): v.GenericSchema<number, number> {
   const { min, max, defaultValue } = SETTING_RANGES[name]
-  const clampValue = (value: number): number => Math.min(max, Math.max(min, value))
-  return v.fallback(v.pipe(v.number(), v.transform(clampValue)), defaultValue)
+  const clampToRange = (value: number): number => clampValue(value, min, max)
+  return v.fallback(v.pipe(v.number(), v.transform(clampToRange)), defaultValue)
 }

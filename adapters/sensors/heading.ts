@@ -2,6 +2,7 @@ import type { AdapterContext } from '@/adapters/context'
 import { openRestartingWatch } from '@/adapters/restarting-watch'
 import { shareSource } from '@/adapters/sensors/source-operators'
 import type { HeadingSample, SensorSource } from '@/lib/device/sensors'
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 import type * as ExpoLocation from 'expo-location'
 
 const UNKNOWN_HEADING = -1
@@ -19,7 +20,8 @@ export function createHeadingSource(
         library.watchHeadingAsync(({ trueHeading, magHeading }) => {
           const headingDeg = trueHeading === UNKNOWN_HEADING ? magHeading : trueHeading
           // Android adds the declination without wrapping, so other negative angles are valid.
-          if (headingDeg !== UNKNOWN_HEADING) listener({ headingDeg: (headingDeg + 360) % 360 })
+          if (headingDeg !== UNKNOWN_HEADING)
+            listener({ headingDeg: normalizeAngleDeg(headingDeg) })
         }, onError)
       ),
   })

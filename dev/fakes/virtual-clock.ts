@@ -1,4 +1,5 @@
 import type { Clock } from '@/lib/device/clock'
+import { DAY_MS } from '@/lib/utils/time'
 
 export interface VirtualClock extends Clock {
   /** Runs the timers due in the next `durationMs`, and waits for pending work after each. */
@@ -7,8 +8,8 @@ export interface VirtualClock extends Clock {
   advanceTimeSync(durationMs: number): void
   /** Advances without running timers, as a sleeping device does. Overdue timers then run late. */
   skipTime(durationMs: number): void
-  /** Advances timer by timer until `promise` settles. Throws if that takes over `limitMs`. */
-  advanceUntilSettled<Result>(promise: Promise<Result>, limitMs?: number): Promise<Result>
+  /** Advances timer by timer until `promise` settles. Throws if that takes over `timeoutMs`. */
+  advanceUntilSettled<Result>(promise: Promise<Result>, timeoutMs?: number): Promise<Result>
   /** Resolves after `durationMs` of virtual time. It does not advance the clock. */
   waitForDuration(durationMs: number): Promise<void>
   /** Marks work that takes real time, such as a worker call, so that virtual time waits for it. */
@@ -31,8 +32,6 @@ interface VirtualClockOptions {
   /** Resolves in a later macrotask, after every queued microtask has run. */
   yieldToEventLoop(): Promise<unknown>
 }
-
-const DEFAULT_LIMIT_MS = 24 * 3_600_000
 
 export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
   /** Sorted by `dueMs`, then by creation order. */
@@ -95,15 +94,15 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
       const endMs = monotonicMs + durationMs
       while (runNextTimer(endMs));
     },
-    async advanceUntilSettled(promise, limitMs = DEFAULT_LIMIT_MS) {
-      const endMs = monotonicMs + limitMs
+    async advanceUntilSettled(promise, timeoutMs = DAY_MS) {
+      const endMs = monotonicMs + timeoutMs
       let isSettled = false
       void Promise.allSettled([promise]).then(() => (isSettled = true))
       do {
         await waitForPendingWork()
         if (isSettled) return promise
       } while (runNextTimer(endMs))
-      throw new Error(`promise did not settle within limitMs=${limitMs} of virtual time`)
+      throw new Error(`promise did not settle within timeoutMs=${timeoutMs} of virtual time`)
     },
   }
 }

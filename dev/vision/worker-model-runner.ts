@@ -1,6 +1,6 @@
 import modelAsset from '@/assets/models/ssd-mobilenet-v2.tflite'
 import type { InferenceRequest } from '@/dev/vision/inference-worker'
-import { MODEL_INPUT_SIZE, type ModelOutput, type ModelRunner } from '@/lib/device/camera'
+import { MODEL_INPUT_BYTE_COUNT, type ModelOutput, type ModelRunner } from '@/lib/device/camera'
 import wasmAsset from '@tensorflow/tfjs-tflite/wasm/tflite_web_api_cc_simd.wasm'
 import { Asset } from 'expo-asset'
 
@@ -30,7 +30,7 @@ export function createWorkerModelRunner(): ModelRunner {
 
   return {
     async loadModel() {
-      await requestInference(new Uint8Array(3 * MODEL_INPUT_SIZE ** 2))
+      await requestInference(new Uint8Array(MODEL_INPUT_BYTE_COUNT))
     },
     async runModel(rgbBytes) {
       // The model is deterministic, so an unchanged scene needs no CPU time.

@@ -4,15 +4,14 @@ import { createMagnetDetector, MAGNET_COOLDOWN_MS } from '@/lib/detectors/magnet
 import { createShakeDetector, SHAKE_COOLDOWN_MS } from '@/lib/detectors/shake'
 import type { Clock } from '@/lib/device/clock'
 import type { PressureSample, SensorName, SensorSamples, VectorSample } from '@/lib/device/sensors'
+import { MAX_UNTRACKED_MS } from '@/lib/monitoring/altimeter'
 import { createDetectorRunner } from '@/lib/monitoring/detector-runner'
+import { STEPPING_TIMEOUT_MS } from '@/lib/monitoring/step-counter'
 import { SAMPLE_VALIDATORS } from '@/lib/monitoring/validation'
-import { HOUR_MS } from '@/lib/utils/time'
 import type { Reference, WatchConfiguration } from '@/lib/watch/protocol'
 
 /** A watch's barometer can take 2.5 s between samples. */
 const STALE_TIMEOUT_MS = 6000
-const STEPPING_TIMEOUT_MS = 12_000
-const MAX_UNTRACKED_MS = 3 * HOUR_MS
 
 export interface DetectorSet {
   addSample<Name extends SensorName>(

@@ -3,6 +3,7 @@ import type { World } from '@/dev/world'
 import { createNoiseSource } from '@/dev/world/noise'
 import type { LocationFix, LocationProfile } from '@/lib/device/location'
 import { applyDisplacement } from '@/lib/location/geodesy'
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** Position error is a first-order Gauss–Markov process with these parameters on each axis. */
@@ -64,7 +65,7 @@ export function createGpsReceiver(world: World, location: FakeLocation): GpsRece
     const hasCourse = motion.speedMps >= MIN_COURSE_SPEED_MPS
     return {
       speedMps: Math.abs(motion.speedMps + sampleNoise(errorMps)),
-      courseDeg: hasCourse ? (headingDeg + sampleNoise(1) + 360) % 360 : null,
+      courseDeg: hasCourse ? normalizeAngleDeg(headingDeg + sampleNoise(1)) : null,
     }
   }
 

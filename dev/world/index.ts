@@ -1,3 +1,4 @@
+import { ACCELERATION_INTERVAL_MS, FIELD_INTERVAL_MS } from '@/adapters/sensors/intervals'
 import type { FakeSensors } from '@/dev/fakes/sensors'
 import type { VirtualClock } from '@/dev/fakes/virtual-clock'
 import { createNoiseSource } from '@/dev/world/noise'
@@ -15,8 +16,6 @@ import {
 } from '@/dev/world/state'
 import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 
-const ACCELERATION_INTERVAL_MS = 20
-const FIELD_INTERVAL_MS = 100
 /** Samples arrive in batches, as from the Android module. Pressure is sampled once per batch. */
 const TICK_INTERVAL_MS = 200
 

@@ -2,6 +2,7 @@ import type { World } from '@/dev/world'
 import { walkStraight } from '@/dev/world/sensor-scenarios'
 import type { Coordinates } from '@/lib/device/location'
 import { computeDisplacement, RADIANS_PER_DEGREE } from '@/lib/location/geodesy'
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 
 const CRUISE_SPEED_MPS = 14
 /** One second at each speed. */
@@ -21,6 +22,6 @@ export async function rideVehicle(world: World, distanceM: number): Promise<void
 export function travelTo(world: World, destination: Coordinates): Promise<void> {
   const { eastM, northM } = computeDisplacement(world.state, destination)
   const distanceM = Math.hypot(eastM, northM)
-  world.state.headingDeg = (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360
+  world.state.headingDeg = normalizeAngleDeg(Math.atan2(eastM, northM) / RADIANS_PER_DEGREE)
   return (distanceM > MAX_WALKING_DISTANCE_M ? rideVehicle : walkStraight)(world, distanceM)
 }

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/lib/device/location'
 import { applyDisplacement, RADIANS_PER_DEGREE } from '@/lib/location/geodesy'
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 
 export const GAITS = {
   none: { cadenceHz: 0, footfallG: 0 },
@@ -54,7 +55,7 @@ export const INITIAL_WORLD_STATE: WorldState = {
 export function integrateMotion(state: WorldState, durationS: number): void {
   const { motion } = state
   state.heightM += motion.verticalSpeedMps * durationS
-  state.headingDeg = (state.headingDeg + motion.turnRateDegPerS * durationS + 360) % 360
+  state.headingDeg = normalizeAngleDeg(state.headingDeg + motion.turnRateDegPerS * durationS)
   state.seaLevelPressureHpa += motion.pressureRateHpaPerS * durationS
   state.stepCount += GAITS[motion.gait].cadenceHz * durationS
   if (motion.speedMps === 0) return

@@ -1,4 +1,5 @@
-import { clampValue, computeFilterGain } from '@/lib/detectors/math'
+import { computeFilterGain } from '@/lib/detectors/math'
+import { clampValue } from '@/lib/utils/numbers'
 
 /** The baseline follows slow change with this lag, so that a change that reverses leaves it alone. */
 const BASELINE_TIME_CONSTANT_MS = 120_000

@@ -12,10 +12,6 @@ export function computeDotProduct(first: Vector, second: Vector): number {
   return first.x * second.x + first.y * second.y + first.z * second.z
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value))
-}
-
 /** The weight of a new sample in a first-order low-pass filter, at any sample interval. */
 export function computeFilterGain(intervalMs: number, timeConstantMs: number): number {
   return intervalMs / (intervalMs + timeConstantMs)

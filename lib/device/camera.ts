@@ -2,6 +2,7 @@ import type { Unsubscribe } from '@/lib/utils/emitter'
 
 /** The model takes a square image of this many pixels a side. */
 export const MODEL_INPUT_SIZE = 300
+export const MODEL_INPUT_BYTE_COUNT = 3 * MODEL_INPUT_SIZE ** 2
 
 /** Stored frames are JPEG files in the preview's 3:4 ratio. `quality` is in [0, 1]. */
 export const FRAME_FORMAT = { width: 600, height: 800, quality: 0.6 } as const

@@ -8,7 +8,7 @@ import { HOUR_MS, isYoungerThan, MINUTE_MS, SECOND_MS } from '@/lib/utils/time'
 import * as v from 'valibot'
 
 /** Weather that went untracked for longer than this can have moved the baseline by floors. */
-const MAX_UNTRACKED_MS = 3 * HOUR_MS
+export const MAX_UNTRACKED_MS = 3 * HOUR_MS
 /** Longer than a one-off reading, which must not count as tracking the weather. */
 const SAVE_CHECK_INTERVAL_MS = 10 * SECOND_MS
 const MAX_SAVE_INTERVAL_MS = 10 * MINUTE_MS

@@ -7,7 +7,7 @@ import { getLocalDayIndex, SECOND_MS } from '@/lib/utils/time'
 import * as v from 'valibot'
 
 /** A step counter may hold steps back for 10 s. */
-const STEPPING_TIMEOUT_MS = 12 * SECOND_MS
+export const STEPPING_TIMEOUT_MS = 12 * SECOND_MS
 const SAVE_DELAY_MS = 30 * SECOND_MS
 
 const stepTotalSchema = v.object({

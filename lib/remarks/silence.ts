@@ -1,10 +1,10 @@
 import type { RemarkKind, UnspokenReason } from '@/db/remarks'
+import { SENSOR_DETECTOR_KINDS } from '@/lib/detectors/events'
 import type { Clock } from '@/lib/device/clock'
 import type { Settings } from '@/lib/settings'
 import { getLocalMinuteOfDay, HOUR_MS, isYoungerThan } from '@/lib/utils/time'
 
 const SNOOZE_DURATION_MS = HOUR_MS
-const SENSOR_KINDS: readonly RemarkKind[] = ['floor', 'shake', 'magnet']
 
 type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>
 
@@ -19,7 +19,7 @@ export function getSilenceReason(
   kind: RemarkKind
 ): UnspokenReason | null {
   if (isInQuietHours(clock, conditions)) return 'quietHours'
-  const isSensorKind = SENSOR_KINDS.includes(kind)
+  const isSensorKind = SENSOR_DETECTOR_KINDS.some((sensorKind) => sensorKind === kind)
   const isSnoozed = getSnoozeEndMs(clock, conditions.snoozedAt) !== null
   if (isSnoozed && (isSensorKind || kind === 'placeExit')) return 'snoozed'
   return conditions.isTravelling && isSensorKind ? 'travelling' : null

@@ -2,6 +2,7 @@ import type { ReadingName, SensorSnapshot } from '@/lib/monitoring/types'
 import type { Topic } from '@/lib/replies/topics/rules'
 import { formatCount, formatInteger, getCompassPoint } from '@/lib/utils/format'
 import { formatClockTime } from '@/lib/utils/format-time'
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
 
 /** The Earth's field is 25 to 65 µT; the margin covers calibration error. */
@@ -28,7 +29,7 @@ export const SENSOR_TOPICS: Record<SensorTopic, SensorTopicDefinition> = {
     subject: 'your direction',
     sensorName: 'compass',
     describeValue: (headingDeg) =>
-      `You’re facing ${getCompassPoint(headingDeg).name}, at ${formatCount(Math.round(headingDeg) % 360, 'degree')}.`,
+      `You’re facing ${getCompassPoint(headingDeg).name}, at ${formatCount(normalizeAngleDeg(Math.round(headingDeg)), 'degree')}.`,
   },
   steps: {
     readingName: 'stepsToday',

@@ -1,3 +1,4 @@
+import { normalizeAngleDeg } from '@/lib/utils/numbers'
 const COMPASS_POINTS = [
   { abbreviation: 'N', name: 'north' },
   { abbreviation: 'NE', name: 'north-east' },
@@ -18,7 +19,7 @@ export function getCompassPoint(headingDeg: number): (typeof COMPASS_POINTS)[num
 
 /** "48°"; 359.6 gives "0°". */
 export function formatHeading(headingDeg: number): string {
-  return `${Math.round(headingDeg) % 360}°`
+  return `${normalizeAngleDeg(Math.round(headingDeg))}°`
 }
 
 /** "4,218"; never "-0". */

@@ -1,5 +1,6 @@
 import { HAZARDS } from '@/db/walk-frames'
 import type { ModelOutput } from '@/lib/device/camera'
+import { clampValue } from '@/lib/utils/numbers'
 import type { HazardAnalysis, HazardBox } from '@/lib/walk/types'
 
 const PERSON_CLASS_ID = 0
@@ -46,5 +47,5 @@ function decodeHazardBoxes([
 }
 
 function clampToFrame(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction))
+  return clampValue(fraction, 0, 1)
 }

@@ -2,9 +2,9 @@ import type { WalkFrame } from '@/db/walk-frames'
 import { convertToAltitudeM } from '@/lib/detectors/altitude'
 import type { Coordinates, LocationFix } from '@/lib/device/location'
 import type { FeatureContext } from '@/lib/feature-context'
+import { reportsMovement } from '@/lib/location/kinematics'
 import { MAX_WALK_ACCURACY_M } from '@/lib/walk/distance-gate'
 
-const MIN_MOVING_SPEED_MPS = 0.5
 const MAX_COURSE_AGE_MS = 3000
 const MAX_POSITION_AGE_MS = 30_000
 
@@ -31,8 +31,9 @@ export function createPoseEstimator({ services, monitor }: FeatureContext): Pose
     return Math.abs(fix.epochMs - positionFix.epochMs) > MAX_POSITION_AGE_MS
   }
 
-  function updateCourse({ courseDeg, speedMps }: LocationFix, hasAddedDistance: boolean): void {
-    const isMoving = speedMps === null ? hasAddedDistance : speedMps >= MIN_MOVING_SPEED_MPS
+  function updateCourse(fix: LocationFix, hasAddedDistance: boolean): void {
+    const { courseDeg, speedMps } = fix
+    const isMoving = speedMps === null ? hasAddedDistance : reportsMovement(fix)
     if (!isMoving || courseDeg === null) return
     course = { headingDeg: courseDeg, expiresAtMs: clock.getMonotonicMs() + MAX_COURSE_AGE_MS }
   }

@@ -1,7 +1,6 @@
-import { SENSOR_DETECTOR_KINDS, type SensorDetectorKind } from '@/lib/detectors/events'
 import type { FeatureContext } from '@/lib/feature-context'
 import { SENSOR_PHRASINGS } from '@/lib/remarks/sensor-phrases'
-import type { Settings } from '@/lib/settings'
+import { getEnabledDetectors } from '@/lib/settings'
 import type { Detection } from '@/lib/watch/hand-over'
 import type { LogStart } from '@/lib/watch/log-start'
 import {
@@ -71,8 +70,4 @@ export function createConfigurationTracker(
       if (event.kind !== 'floor') cooldownStartedAt[event.kind] = detectedAt
     },
   }
-}
-
-export function getEnabledDetectors(settings: Settings): SensorDetectorKind[] {
-  return SENSOR_DETECTOR_KINDS.filter((kind) => settings.monitoring && settings[`${kind}On`])
 }

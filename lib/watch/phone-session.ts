@@ -1,8 +1,9 @@
 import type { SensorEvent } from '@/lib/detectors/events'
 import type { WatchConnection } from '@/lib/device/watch'
 import type { FeatureContext } from '@/lib/feature-context'
+import { getEnabledDetectors } from '@/lib/settings'
 import { createCancellationScope } from '@/lib/utils/cancellation-scope'
-import { createConfigurationTracker, getEnabledDetectors } from '@/lib/watch/configuration'
+import { createConfigurationTracker } from '@/lib/watch/configuration'
 import { createHandOver, type Detection } from '@/lib/watch/hand-over'
 import type { LogStart } from '@/lib/watch/log-start'
 import {

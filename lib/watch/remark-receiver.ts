@@ -1,4 +1,4 @@
-import { hasPhoneRemark } from '@/db/watch-remarks'
+import { hasPhoneRemark } from '@/db/remarks'
 import type { FeatureContext } from '@/lib/feature-context'
 import { getEventMeasurement } from '@/lib/monitoring/event-measurement'
 import type { CancellationScope } from '@/lib/utils/cancellation-scope'

@@ -1,5 +1,6 @@
 import type { Services } from '@/lib/services'
 import type { Simulation } from '@/test/simulation/simulation'
+import { createPendingPromise } from '@/test/support/promises'
 
 /** Applies to the methods whose path, such as `camera.captureImage`, matches `pathPattern`. */
 export interface ServiceFault {
@@ -41,7 +42,7 @@ export function createServiceProxy(simulation: Simulation, hooks: ProxyHooks): S
 
   async function callAsynchronously(path: string, method, parameters: unknown[]) {
     const fault = findFault(path, parameters)
-    if (fault?.mode === 'hang') return new Promise(() => {})
+    if (fault?.mode === 'hang') return createPendingPromise()
     const [serviceName] = path.split('.')
     const nowMs = clock.getMonotonicMs()
     const lastCall = lastCallByService.get(serviceName) ?? { dueMs: 0, hasStarted: true }

@@ -1,6 +1,6 @@
 import type { Services } from '@/lib/services'
+import { createPendingPromise } from '@/test/support/promises'
 
-const PENDING_FOREVER = new Promise(() => {})
 /** Synchronous getters stay callable after a kill, because they have no side effects. */
 const GETTER_NAMES = ['getEpochMs', 'getMonotonicMs', 'getUtcOffsetMinutes', 'createUuid']
 
@@ -23,7 +23,7 @@ export function createAppProcess(services: Services) {
 
   function callMethod(method, path: string, parameters: unknown[]) {
     const createsResource = /subscribe|setTimeout/.test(path)
-    if (isKilled) return createsResource ? () => {} : PENDING_FOREVER
+    if (isKilled) return createsResource ? () => {} : createPendingPromise()
     if (path === 'clock.setTimeout') {
       const [callback, delayMs] = parameters as [() => void, number]
       const cancelTimer = trackResource(
@@ -39,7 +39,7 @@ export function createAppProcess(services: Services) {
     if (createsResource) return trackResource(path, result)
     if (typeof result?.then !== 'function') return result
     return result
-      .finally(() => (isKilled ? PENDING_FOREVER : undefined))
+      .finally(() => (isKilled ? createPendingPromise() : undefined))
       .then((value) => (path === 'openDatabase' ? wrapObject(value, 'connection.') : value))
   }
 

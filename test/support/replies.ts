@@ -2,8 +2,6 @@ import { createNodeDevice, type NodeDevice } from '@/dev/fakes/node-device'
 import type { SensorSnapshot } from '@/lib/monitoring/types'
 import { attachWorld, launchRuntime } from '@/test/support/runtime'
 
-export const createPendingPromise = () => new Promise<never>(() => {})
-
 /** A phone with live sensors and a fix. `configureDevice` runs before the launch. */
 export async function launchWithReadings(configureDevice?: (device: NodeDevice) => void) {
   const device = await createNodeDevice()

@@ -1,5 +1,6 @@
+import { createFloorSteps } from '@/dev/watch/vectors/floor-signals'
+import { createMagnetSteps } from '@/dev/watch/vectors/magnet-signals'
 import { createShakeSteps } from '@/dev/watch/vectors/shake-signals'
-import { createFloorSteps, createMagnetSteps } from '@/dev/watch/vectors/signals'
 import { expandSamples, type DetectorStep } from '@/dev/watch/vectors/steps'
 import type { SensorDetectorKind, SensorEvent } from '@/lib/detectors/events'
 import { createFloorDetector } from '@/lib/detectors/floor'

@@ -1,7 +1,4 @@
-import type { DetectorStep } from '@/dev/watch/vectors/steps'
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
-
-export type CreateSegment = () => DetectorStep[]
 
 interface RandomSource {
   selectOption<Option>(...options: Option[]): Option
@@ -17,8 +14,4 @@ export function createRandomSource(seed: number): RandomSource {
     selectOption: (...options) => options[selectInteger(0, options.length - 1)],
     selectNumber: (min, max) => selectInteger(32 * min, 32 * max) / 32,
   }
-}
-
-export function repeatSegment(count: number, createSegment: CreateSegment): DetectorStep[] {
-  return Array.from({ length: count }, createSegment).flat()
 }

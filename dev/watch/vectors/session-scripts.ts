@@ -1,7 +1,7 @@
 import { createSamples, type SampleStep, type SessionStep } from '@/dev/watch/vectors/steps'
 import { convertToPressureHpa } from '@/lib/detectors/altitude'
-import { clampValue } from '@/lib/detectors/math'
 import { SENSOR_PHRASINGS } from '@/lib/remarks/sensor-phrases'
+import { clampValue } from '@/lib/utils/numbers'
 import { DAY_MS, HOUR_MS } from '@/lib/utils/time'
 import { encodeMessage, type PhoneMessage, type WatchConfiguration } from '@/lib/watch/protocol'
 

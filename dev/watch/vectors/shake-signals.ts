@@ -1,5 +1,11 @@
-import { createRandomSource, repeatSegment, type CreateSegment } from '@/dev/watch/vectors/random'
-import { createSamples, type DetectorStep, type SampleStep } from '@/dev/watch/vectors/steps'
+import { createRandomSource } from '@/dev/watch/vectors/random'
+import {
+  createSamples,
+  repeatSegment,
+  type CreateSegment,
+  type DetectorStep,
+  type SampleStep,
+} from '@/dev/watch/vectors/steps'
 
 const INTERVAL_MS = 20
 

@@ -21,6 +21,12 @@ export type SessionStep =
   | { action: 'setWorn' | 'setMonitoring' | 'setReachable' | 'setAudioAvailable'; flag: boolean }
   | { action: 'receiveMessage'; text: string }
 
+export type CreateSegment = () => DetectorStep[]
+
+export function repeatSegment(count: number, createSegment: CreateSegment): DetectorStep[] {
+  return Array.from({ length: count }, createSegment).flat()
+}
+
 export function expandSamples({ samples, repeatCount }: SampleStep): number[][] {
   return Array.from({ length: repeatCount }, () => samples).flat()
 }

@@ -9,6 +9,7 @@ import {
   createNativeEvents,
   recordSamples,
 } from '@/test/support/adapter-context'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 
 const HOME = { lat: 51.5, lon: -0.12 }
@@ -95,7 +96,7 @@ test('overlapping profile changes that end in null leave no watch and no task', 
 
 test('a registration that hangs blocks neither the watch nor the next profile', async () => {
   const { service, state, positions, location, clock } = setUpLocation('ios')
-  location.startLocationUpdatesAsync.mockReturnValueOnce(new Promise(() => {}))
+  location.startLocationUpdatesAsync.mockReturnValueOnce(createPendingPromise())
   const { samples } = recordSamples(service)
   await expect(clock.advanceUntilSettled(service.setProfile('balanced'))).rejects.toThrow(
     'timeoutMs'

@@ -6,6 +6,7 @@ import {
   createNativeEvents,
   recordSamples,
 } from '@/test/support/adapter-context'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 import { readFileSync } from 'node:fs'
 
@@ -71,7 +72,7 @@ describe('expo-sensors', () => {
   test('iOS polls the steps since midnight, past a query that hangs or fails', async () => {
     const { library, sensors, clock } = setUpSensors('ios')
     const { getStepCountAsync } = library.Pedometer
-    getStepCountAsync.mockReturnValueOnce(new Promise(() => {})).mockRejectedValueOnce(new Error())
+    getStepCountAsync.mockReturnValueOnce(createPendingPromise()).mockRejectedValueOnce(new Error())
     const { samples, unsubscribe } = recordSamples(sensors.steps)
     await clock.advanceTime(6000)
     unsubscribe()

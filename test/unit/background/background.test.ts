@@ -1,6 +1,7 @@
 import { createNodeDevice } from '@/dev/fakes/node-device'
 import { fillStatuses } from '@/dev/fakes/permissions'
 import { HOUR_MS } from '@/lib/utils/time'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 
 const addHome = (runtime) =>
@@ -94,7 +95,7 @@ describe('Android', () => {
 
   test.each([
     ['is refused', () => Promise.reject(new Error('ERR_SERVICE_REFUSED'))],
-    ['hangs', () => new Promise(() => {})],
+    ['hangs', createPendingPromise],
   ])(
     'a start that %s is reported, and retried on the next foreground',
     async (_description, failStart) => {
@@ -169,7 +170,7 @@ describe('iOS', () => {
 
 test('stopping while a service call hangs leaves no timer', async () => {
   const { runtime, clock, listOpenResources } = await launchPhone('android', (device) => {
-    device.services.background.startService = () => new Promise(() => {})
+    device.services.background.startService = createPendingPromise
   })
   await clock.advanceUntilSettled(runtime.lifecycle.stopRuntime())
   expect(listOpenResources()).toEqual([])

@@ -1,6 +1,7 @@
 import { fillStatuses } from '@/dev/fakes/permissions'
 import { listDisabledFeatures } from '@/lib/permission-effects'
 import { launchFreshInstall } from '@/test/support/fresh-install'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 
 test.each([
@@ -59,7 +60,7 @@ test('a change in the system settings applies on return, even after a slower ear
 
 test('a status read that hangs keeps the last status and leaves no timer after stop', async () => {
   const { runtime, device, clock, listOpenResources } = await launchRuntime()
-  device.services.permissions.getStatus = () => new Promise(() => {})
+  device.services.permissions.getStatus = createPendingPromise
   device.system.cycleForeground()
   await clock.advanceUntilSettled(runtime.lifecycle.stopRuntime())
   expect(runtime.permissions.store.getState()).toEqual(fillStatuses('granted'))
@@ -70,7 +71,7 @@ test('a prompt that is answered after the runtime has stopped starts no timer', 
   const { runtime, device, clock, listOpenResources } = await launchRuntime()
   device.services.permissions.requestPermission = () =>
     clock.waitForDuration(1000).then(() => 'granted')
-  device.services.permissions.getStatus = () => new Promise(() => {})
+  device.services.permissions.getStatus = createPendingPromise
   void runtime.permissions.requestPermission('camera')
   await runtime.lifecycle.stopRuntime()
   await clock.advanceTime(1000)

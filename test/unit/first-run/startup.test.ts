@@ -1,4 +1,5 @@
 import { createNodeDevice } from '@/dev/fakes/node-device'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 
 test('a read failure stops the modules already started, and a retry finds the data', async () => {
@@ -19,7 +20,7 @@ test('a read failure stops the modules already started, and a retry finds the da
 
 test('a database that never opens fails the start instead of holding the splash screen', async () => {
   const device = await createNodeDevice()
-  device.services.openDatabase = () => new Promise(() => {})
+  device.services.openDatabase = createPendingPromise
   const { runtime } = await launchRuntime(device)
   expect(runtime.lifecycle.store.getState()).toMatchObject({
     status: 'failed',
@@ -29,7 +30,7 @@ test('a database that never opens fails the start instead of holding the splash 
 
 test('a retry opens the database after the first attempt has hung', async () => {
   const device = await createNodeDevice()
-  device.services.openDatabase = () => new Promise(() => {})
+  device.services.openDatabase = createPendingPromise
   const { runtime, clock } = await launchRuntime(device)
 
   device.services.openDatabase = device.database.openConnection

@@ -2,6 +2,7 @@ import { createNodeDevice } from '@/dev/fakes/node-device'
 import type { LocationFix } from '@/lib/device/location'
 import { HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
 import { createFix } from '@/test/support/fixes'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 
 const REQUEST = { maxAgeMs: 5000, targetAccuracyM: 20, timeoutMs: 10_000 }
@@ -136,7 +137,7 @@ describe('registration', () => {
   test('starts and stops cleanly while every service call hangs', async () => {
     const device = await createNodeDevice()
     for (const name of ['setProfile', 'isEnabled', 'getLastKnownFix']) {
-      device.services.location[name] = () => new Promise(() => {})
+      device.services.location[name] = createPendingPromise
     }
     const { runtime, clock, listOpenResources } = await launchRuntime(device)
     const request = runtime.location.requestFix(REQUEST)

@@ -1,6 +1,7 @@
 import { createNodeDevice } from '@/dev/fakes/node-device'
 import { holdMagnet, shakePhone, turnPhone } from '@/dev/world/sensor-scenarios'
 import { launchMonitor, launchMonitorInWorld } from '@/test/support/monitoring'
+import { createPendingPromise } from '@/test/support/promises'
 import { computePulse, createVerticalVector } from '@/test/support/signals'
 
 describe('subscriptions', () => {
@@ -79,7 +80,7 @@ describe('subscriptions', () => {
   test('sensors that hang or throw do not stop the others, and are tried again', async () => {
     const device = await createNodeDevice()
     const { pressure, heading, magneticField } = device.services.sensors
-    pressure.isAvailable = () => new Promise(() => {})
+    pressure.isAvailable = createPendingPromise
     heading.isAvailable = () => Promise.reject(new Error('isAvailable failed'))
     jest.spyOn(magneticField, 'subscribe').mockImplementation(() => {
       throw new Error('subscribe failed')

@@ -7,6 +7,7 @@ import { createRuntime } from '@/lib/runtime'
 import { MINUTE_MS } from '@/lib/utils/time'
 import { createAppProcess } from '@/test/support/app-process'
 import { createFix, ORIGIN } from '@/test/support/fixes'
+import { createPendingPromise } from '@/test/support/promises'
 import { attachWorld, failDatabaseWrites, launchRuntime } from '@/test/support/runtime'
 
 const HOME: PlaceDetails = { name: 'Home', radiusM: 150, reminderText: 'keys' }
@@ -125,7 +126,7 @@ describe('a headless launch', () => {
     const { device, killProcess, getSpokenTexts } = await launchAtHome()
     killProcess()
     if (fault === 'blocked') device.permissions.store.setState({ notifications: 'blocked' })
-    else device.services.notifications.postNotification = () => new Promise(() => {})
+    else device.services.notifications.postNotification = createPendingPromise
     await runHeadlessTask(device, 200, { speedMps: 1.4 })
     expect(device.system.store.getState().notifications).toEqual([])
     expect(getSpokenTexts()).toHaveLength(1)

@@ -1,8 +1,8 @@
 import { REMARK_KINDS } from '@/db/remarks'
 import { getSilenceReason, isInQuietHours } from '@/lib/remarks/silence'
+import { HOUR_MS } from '@/lib/utils/time'
 
 const NOON_MS = Date.parse('2027-01-07T12:00Z')
-const HOUR_MS = 3_600_000
 const NO_SILENCE = { quietStart: null, quietEnd: null, snoozedAt: null, isTravelling: false }
 const SUMMER_TIME_START_MS = Date.parse('2027-03-28T01:00Z')
 

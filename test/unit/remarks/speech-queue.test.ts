@@ -1,5 +1,6 @@
 import type { RemarkKind } from '@/db/remarks'
 import { MAX_PENDING_COUNT } from '@/lib/remarks/speech-queue'
+import { createPendingPromise } from '@/test/support/promises'
 import { launchRuntime } from '@/test/support/runtime'
 import fc from 'fast-check'
 
@@ -46,7 +47,7 @@ test('a silent engine times out, is reported once, and does not block later rema
 test('an utterance that starts and never ends times out', async () => {
   jest.spyOn(app.device.speech.service, 'speakUtterance').mockImplementationOnce(({ onStart }) => {
     onStart()
-    return new Promise(() => {})
+    return createPendingPromise()
   })
   await publishRemarks('shake', 'endless', 'next')
   expect(await readOutcomes()).toEqual(['spoken', 'spoken'])

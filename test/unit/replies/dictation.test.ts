@@ -1,5 +1,6 @@
 import type { NodeDevice } from '@/dev/fakes/node-device'
-import { createPendingPromise, launchWithReadings } from '@/test/support/replies'
+import { createPendingPromise } from '@/test/support/promises'
+import { launchWithReadings } from '@/test/support/replies'
 
 async function pressMicrophone(configureDevice?: (device: NodeDevice) => void) {
   const app = await launchWithReadings(configureDevice)

@@ -1,7 +1,8 @@
 import { createAppleReplyEngine } from '@/adapters/apple-reply-engine'
 import { createNodeDevice } from '@/dev/fakes/node-device'
 import { generateAnswer } from '@/lib/replies/generated-answer'
-import { createPendingPromise, createSnapshot, launchWithReadings } from '@/test/support/replies'
+import { createPendingPromise } from '@/test/support/promises'
+import { createSnapshot, launchWithReadings } from '@/test/support/replies'
 
 const QUESTION = 'which way am I facing'
 

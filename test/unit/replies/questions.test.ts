@@ -1,6 +1,7 @@
 import type { RemarkKind } from '@/db/remarks'
 import { listWeatherCacheEntries } from '@/db/weather-cache'
-import { createPendingPromise, launchWithReadings } from '@/test/support/replies'
+import { createPendingPromise } from '@/test/support/promises'
+import { launchWithReadings } from '@/test/support/replies'
 
 test('answers by rules at once, then stores and speaks the answer without fetching', async () => {
   const app = await launchWithReadings()

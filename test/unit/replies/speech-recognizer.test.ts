@@ -1,4 +1,4 @@
-import { createSpeechRecognizer } from '@/adapters/speech-recognizer'
+import { createSpeechRecognizer } from '@/adapters/speech/recognizer'
 import { EventEmitter } from 'node:events'
 
 function createFixture({

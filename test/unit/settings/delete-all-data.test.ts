@@ -1,5 +1,6 @@
 import { shakePhone, walkStraight } from '@/dev/world/sensor-scenarios'
 import { DEFAULT_SETTINGS } from '@/lib/settings'
+import { createPendingPromise } from '@/test/support/promises'
 import { attachWorld, failDatabaseWrites, launchRuntime } from '@/test/support/runtime'
 
 const PLACE_NAME = 'Zanzibar Allotment'
@@ -78,7 +79,7 @@ test.each(['DELETE FROM questions', 'VACUUM'])(
       device.database.setStatementInterceptor((source) => {
         if (!source.startsWith(statementPrefix)) return undefined
         resolve(killProcess())
-        return new Promise(() => {})
+        return createPendingPromise()
       })
     )
     void runtime.lifecycle.deleteAllData()
@@ -101,7 +102,7 @@ test('on a full disk, deleting the images first lets the rows be deleted', async
 
 test('a service that hangs is reported, and everything else is deleted', async () => {
   const app = await launchInMidWalk()
-  app.device.services.system.clearHttpCache = () => new Promise(() => {})
+  app.device.services.system.clearHttpCache = createPendingPromise
   const deletion = app.clock.advanceUntilSettled(app.runtime.lifecycle.deleteAllData())
   await expect(deletion).rejects.toThrow('timeoutMs')
   expectErased(app)

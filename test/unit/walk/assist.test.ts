@@ -1,7 +1,7 @@
 import { formatHazardRemark, HAZARD_PHRASINGS } from '@/lib/walk/hazard-phrases'
+import { createPendingPromise } from '@/test/support/promises'
 import {
   BUS,
-  hangForever,
   launchActiveWalk,
   launchWalkApp,
   PERSON,
@@ -138,9 +138,9 @@ describe('slow and failing hardware', () => {
 
   test.each([
     ['loadModel', rejectCall],
-    ['loadModel', hangForever],
+    ['loadModel', createPendingPromise],
     ['runModel', rejectCall],
-    ['runModel', hangForever],
+    ['runModel', createPendingPromise],
   ])('with %s replaced by %p, frames and the darkness check go on', async (methodName, method) => {
     const app = await launchWalkApp()
     const spy = jest.spyOn(app.device.services.modelRunner, methodName).mockImplementation(method)
@@ -159,7 +159,7 @@ describe('slow and failing hardware', () => {
     expect(app.getState().latestAnalysis.hazards).toContain('person')
   })
 
-  test.each([rejectCall, hangForever])(
+  test.each([rejectCall, createPendingPromise])(
     'a camera outage (%p) is reported, then owes one frame',
     async (method) => {
       const app = await launchActiveWalk()

@@ -1,9 +1,5 @@
-import {
-  hangForever,
-  launchActiveWalk,
-  launchWalkApp,
-  rejectCall,
-} from '@/test/unit/walk/walk-harness'
+import { createPendingPromise } from '@/test/support/promises'
+import { launchActiveWalk, launchWalkApp, rejectCall } from '@/test/unit/walk/walk-harness'
 
 const SAVE_STEPS = [
   'camera.captureImage',
@@ -33,7 +29,7 @@ const createRace = (command) => (app) => {
 const FAULTS = {
   kill(app) {
     app.killProcess()
-    return hangForever()
+    return createPendingPromise()
   },
   failure: rejectCall,
   'late completion': (app) => app.clock.waitForDuration(31_000),

@@ -2,8 +2,9 @@ import { getTotalFrameByteCount, listLatestWalkFrames } from '@/db/walk-frames'
 import { climbStairs, turnPhone } from '@/dev/world/sensor-scenarios'
 import { walkMeasuredDistance } from '@/dev/world/walk-scenarios'
 import { computeDistanceM } from '@/lib/location/geodesy'
+import { createPendingPromise } from '@/test/support/promises'
 import { attachWorld, failDatabaseWrites } from '@/test/support/runtime'
-import { hangForever, launchActiveWalk, launchWalkApp, ORIGIN } from '@/test/unit/walk/walk-harness'
+import { launchActiveWalk, launchWalkApp, ORIGIN } from '@/test/unit/walk/walk-harness'
 
 describe('frames', () => {
   test.each([
@@ -198,7 +199,7 @@ describe('session', () => {
   test('stopping the runtime leaves nothing open while every walk service hangs', async () => {
     const app = await launchWalkApp()
     const { camera, modelRunner, frameStore } = app.device.services
-    camera.captureImage = modelRunner.loadModel = frameStore.getFreeByteCount = hangForever
+    camera.captureImage = modelRunner.loadModel = frameStore.getFreeByteCount = createPendingPromise
     await app.startWalk()
     await app.walkDistance(5)
     await app.runtime.lifecycle.stopRuntime()

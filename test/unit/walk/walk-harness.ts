@@ -12,7 +12,6 @@ export const PERSON: Detection = { classId: 0, score: 0.9, corners: [0.3, 0.4, 0
 export const BUS: Detection = { classId: 5, score: 0.9, corners: [0.1, 0.1, 0.9, 0.9] }
 const SPEED_MPS = 1.25
 
-export const hangForever = () => new Promise<never>(() => {})
 export const rejectCall = () => Promise.reject(new Error('injected failure'))
 
 /** A runtime that receives noise-free fixes, one a second, on a line due east. */
