@@ -11,7 +11,7 @@ interface Subscription {
 type StartWatch = (onError: () => void) => Promise<Subscription>
 
 /**
- * Keeps a native watch open. The libraries end a watch for good on an error or when the Android
+ * Keeps a native watch open. The libraries terminate a watch on an error or when the Android
  * activity is destroyed, so it is restarted after an error and on each return to the foreground.
  */
 export function openRestartingWatch(context: AdapterContext, startWatch: StartWatch): Unsubscribe {

@@ -43,7 +43,7 @@ export function createDeviceCamera(libraries: ImageLibraries, clock: Clock): Dev
       if (error instanceof TimeoutError && preview === currentPreview) preview.remountView()
       throw error
     })
-    if (!picture) throw new Error('takePictureAsync returned undefined: the native view is gone')
+    if (!picture) throw new Error('takePictureAsync returned undefined: the view is unmounted')
     return picture
   }
 

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text'
 import { TextField, type TextFieldProps } from '@/components/ui/text-field'
 import type { PlaceDetails } from '@/db/places'
 import { EXIT_MARGIN_M } from '@/lib/detectors/place-exit'
-import { MAX_NAME_LENGTH, MAX_REMINDER_LENGTH, RADIUS_RANGE } from '@/lib/places/schema'
+import { MAX_NAME_LENGTH, MAX_REMINDER_LENGTH, RADIUS_RANGE_M } from '@/lib/places/schema'
 import { countCharacters } from '@/lib/utils/characters'
 import type { ReactElement } from 'react'
 import { useController, type Control, type UseFormReturn } from 'react-hook-form'
@@ -39,7 +39,7 @@ export function PlaceFields({ form }: { form: UseFormReturn<PlaceDetails> }): Re
         <SliderField
           label="Radius"
           value={radiusField.value}
-          range={RADIUS_RANGE}
+          range={RADIUS_RANGE_M}
           formatValue={(radiusM) => `${radiusM} m`}
           onChange={radiusField.onChange}
         />

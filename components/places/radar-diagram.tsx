@@ -2,7 +2,7 @@ import { projectOffset } from '@/components/places/radar-geometry'
 import { usePalette } from '@/components/ui/theme'
 import { FONT_FAMILIES } from '@/components/ui/tokens'
 import type { Displacement } from '@/lib/location/geodesy'
-import { RADIUS_RANGE } from '@/lib/places/schema'
+import { RADIUS_RANGE_M } from '@/lib/places/schema'
 import type { ReactElement } from 'react'
 import Svg, { Circle, G, Path, Text } from 'react-native-svg'
 
@@ -21,7 +21,7 @@ interface RadarDiagramProps {
 export function RadarDiagram({ radiusM, position }: RadarDiagramProps): ReactElement {
   const palette = usePalette()
   // The radius spans 20x, so the drawing zooms out as the circle grows.
-  const radiusPx = MAX_RADIUS_PX * (radiusM / RADIUS_RANGE.max) ** 0.16
+  const radiusPx = MAX_RADIUS_PX * (radiusM / RADIUS_RANGE_M.max) ** 0.16
   const point = position && projectOffset(position, { radiusM, radiusPx, limitPx: LIMIT_PX })
   const isInside = point !== null && Math.hypot(point.cx, point.cy) <= radiusPx
   const pointColor = isInside ? palette.success : palette['muted-foreground']

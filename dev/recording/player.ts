@@ -54,7 +54,7 @@ function createTrack(samples: { timestampMs: number }[], emitAt: (index: number)
   let index = 0
   const getTimestampMs = (offset: number): number =>
     samples.at(index + offset)?.timestampMs ?? Infinity
-  // A sample is due no later than its successor, so one wild timestamp does not hold up the rest.
+  // A sample is due no later than its successor, so an outlier timestamp does not block the rest.
   const getDueMs = (): number => Math.min(getTimestampMs(0), getTimestampMs(1))
   const track: Track = {
     dueMs: getDueMs(),

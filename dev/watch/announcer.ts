@@ -31,13 +31,15 @@ export function createAnnouncer(platform: WatchPlatform, store: StoreApi<WatchSt
   function finishRemark(remark: WatchRemark): void {
     if (!phases.delete(remark.id)) return
     const { outbox } = store.getState()
-    store.setState({ outbox: outbox.map((queued) => (queued.id === remark.id ? remark : queued)) })
+    store.setState({
+      outbox: outbox.map((queuedRemark) => (queuedRemark.id === remark.id ? remark : queuedRemark)),
+    })
     sendToPhone(platform, { type: 'report', remark })
   }
 
   function speakRemark(id: string, rewrittenText?: string): void {
     const { outbox, configuration } = store.getState()
-    const draft = outbox.find((queued) => queued.id === id)
+    const draft = outbox.find((queuedRemark) => queuedRemark.id === id)
     if (phases.get(id) !== 'rewriting' || !draft || !configuration) return
     phases.set(id, 'speaking')
     const remark: WatchRemark = rewrittenText

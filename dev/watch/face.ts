@@ -3,7 +3,7 @@ import type { WatchSession } from '@/dev/watch/session'
 import { formatSignedNumber } from '@/lib/utils/format'
 
 export function getAltitudeText(session: WatchSession): string | null {
-  const relAltM = session.getRelAltM()
+  const relAltM = session.getRelativeAltitudeM()
   return relAltM === null ? null : `${formatSignedNumber(relAltM, 1)} m`
 }
 

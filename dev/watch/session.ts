@@ -16,7 +16,7 @@ export interface WatchSession {
   store: StoreApi<WatchState>
   addSample: SampleSink
   isSensing(): boolean
-  getRelAltM(): number | null
+  getRelativeAltitudeM(): number | null
   receiveMessage(payload: unknown): void
   sendHeartbeat(): void
   setWorn(isWorn: boolean): void
@@ -80,7 +80,7 @@ export function createWatchSession(platform: WatchPlatform): WatchSession {
   return {
     store,
     isSensing,
-    getRelAltM: () => (isSensing() ? (detectors.getReference()?.relAltM ?? null) : null),
+    getRelativeAltitudeM: () => (isSensing() ? (detectors.getReference()?.relAltM ?? null) : null),
     addSample(name, sample) {
       const { configuration } = store.getState()
       if (configuration && isSensing()) detectors.addSample(name, sample, configuration)

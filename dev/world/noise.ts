@@ -1,6 +1,6 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
 
-const RESOLUTION = 2 ** 30
+const UNIFORM_VALUE_COUNT = 2 ** 30
 
 /** Returns a normally distributed value with mean 0. */
 export type SampleNoise = (standardDeviation: number) => number
@@ -8,7 +8,7 @@ export type SampleNoise = (standardDeviation: number) => number
 export function createNoiseSource(seed: number): SampleNoise {
   const generator = xoroshiro128plus(seed)
   const sampleUniform = (): number =>
-    unsafeUniformIntDistribution(1, RESOLUTION, generator) / RESOLUTION
+    unsafeUniformIntDistribution(1, UNIFORM_VALUE_COUNT, generator) / UNIFORM_VALUE_COUNT
   // Box–Muller transform.
   return (standardDeviation) =>
     standardDeviation *

@@ -1,14 +1,14 @@
 const SCALE_HEIGHT_M = 44330
-const EXPONENT = 0.1903
+const BAROMETRIC_EXPONENT = 0.1903
 const STANDARD_PRESSURE_HPA = 1013.25
 
 /** Pressure altitude: the height of `pressureHpa` in the standard atmosphere. */
 export function convertToAltitudeM(pressureHpa: number): number {
-  return SCALE_HEIGHT_M * (1 - (pressureHpa / STANDARD_PRESSURE_HPA) ** EXPONENT)
+  return SCALE_HEIGHT_M * (1 - (pressureHpa / STANDARD_PRESSURE_HPA) ** BAROMETRIC_EXPONENT)
 }
 
 export function convertToPressureHpa(altitudeM: number): number {
-  return STANDARD_PRESSURE_HPA * (1 - altitudeM / SCALE_HEIGHT_M) ** (1 / EXPONENT)
+  return STANDARD_PRESSURE_HPA * (1 - altitudeM / SCALE_HEIGHT_M) ** (1 / BAROMETRIC_EXPONENT)
 }
 
 /**

@@ -3,7 +3,7 @@ import { computeDisplacement } from '@/lib/location/geodesy'
 import { computeElapsedS, reportsMovement } from '@/lib/location/kinematics'
 import { SECOND_MS } from '@/lib/utils/time'
 
-/** A jump is believed when this many fixes have agreed for this long. */
+/** A jump is accepted when this many fixes have agreed for this long. */
 export const CONFIRMATION_FIX_COUNT = 3
 export const CONFIRMATION_DURATION_MS = 30_000
 /** Below the 30 m hysteresis, so that noise alone cannot cross it in one step. */

@@ -11,10 +11,10 @@ import { MINUTE_MS } from '@/lib/utils/time'
 export const MAX_PLACE_ACCURACY_M = 100
 export const EXIT_MARGIN_M = 30
 const COOLDOWN_MS = 10 * MINUTE_MS
-/** An exit that is first seen this far away, this long after the last fix inside, is not news. */
+/** An exit that is first seen this far away, this long after the last fix inside, is silent. */
 const STALE_EXIT_DISTANCE_M = 1000
 const STALE_EXIT_AGE_MS = 30 * MINUTE_MS
-/** How far `Place.lastInsideAt` may lag, which spares a write per fix. */
+/** How far `Place.lastInsideAt` may lag, which avoids a write per fix. */
 const LAST_INSIDE_RESOLUTION_MS = 5 * MINUTE_MS
 const NEAR_MARGIN_M = 200
 
@@ -51,7 +51,7 @@ export function createPlaceExitDetector(): PlaceExitDetector {
 
   function recordInside(place: Place, fix: LocationFix, result: PlaceExitResult): void {
     exactInsideTimes.set(place.id, fix.epochMs)
-    const isCurrent = isWithin(place.lastInsideAt, fix, LAST_INSIDE_RESOLUTION_MS)
+    const isCurrent = isWithinDuration(place.lastInsideAt, fix, LAST_INSIDE_RESOLUTION_MS)
     if (place.insideState === 'inside' && isCurrent) return
     result.changedPlaces.push({ ...place, insideState: 'inside', lastInsideAt: fix.epochMs })
   }
@@ -61,9 +61,11 @@ export function createPlaceExitDetector(): PlaceExitDetector {
     const lastInsideAt = exactInsideTimes.get(place.id) ?? place.lastInsideAt
     const isStale =
       computeDistanceM(place, fix) > STALE_EXIT_DISTANCE_M &&
-      !isWithin(lastInsideAt, fix, STALE_EXIT_AGE_MS)
+      !isWithinDuration(lastInsideAt, fix, STALE_EXIT_AGE_MS)
     const isAnnounced =
-      place.insideState === 'inside' && !isStale && !isWithin(place.lastExitAt, fix, COOLDOWN_MS)
+      place.insideState === 'inside' &&
+      !isStale &&
+      !isWithinDuration(place.lastExitAt, fix, COOLDOWN_MS)
     const lastExitAt = isAnnounced ? fix.epochMs : place.lastExitAt
     result.changedPlaces.push({ ...place, insideState: 'outside', lastInsideAt, lastExitAt })
     if (isAnnounced) result.exitedPlaces.push(place)
@@ -81,7 +83,7 @@ export function createPlaceExitDetector(): PlaceExitDetector {
         isNearPlace: false,
       }
       for (const place of places) {
-        if (place.insideState === 'outside' && !isNear(place, fix)) continue
+        if (place.insideState === 'outside' && !isWithinNearRange(place, fix)) continue
         result.isNearPlace = true
         const insideState = classifyFix(place, fix)
         if (insideState !== place.insideState && place.insideState !== 'unknown' && !isContinuous) {
@@ -116,17 +118,17 @@ function extendCrossing(
   if (crossing.fixCount + 1 < CONFIRMATION_FIX_COUNT) {
     return { ...crossing, fixCount: crossing.fixCount + 1 }
   }
-  return isWithin(crossing.startedAt, fix, CONFIRMATION_DURATION_MS) ? crossing : null
+  return isWithinDuration(crossing.startedAt, fix, CONFIRMATION_DURATION_MS) ? crossing : null
 }
 
 /** The latitude test rejects most places without trigonometry. */
-function isNear(place: Place, fix: LocationFix): boolean {
+function isWithinNearRange(place: Place, fix: LocationFix): boolean {
   const rangeM = place.radiusM + NEAR_MARGIN_M
   const northM = Math.abs(place.lat - fix.lat) * METRES_PER_DEGREE
   return northM <= rangeM && computeDistanceM(place, fix) <= rangeM
 }
 
 /** A time later than `fix` comes from a clock change and counts as expired. */
-function isWithin(epochMs: number | null, fix: LocationFix, durationMs: number): boolean {
+function isWithinDuration(epochMs: number | null, fix: LocationFix, durationMs: number): boolean {
   return epochMs !== null && epochMs <= fix.epochMs && fix.epochMs - epochMs < durationMs
 }

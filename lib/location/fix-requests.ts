@@ -34,7 +34,7 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
         resolve(bestFix)
       }
 
-      function considerFix(fix: LocationFix | null): void {
+      function evaluateFix(fix: LocationFix | null): void {
         const ageLimitMs = maxAgeMs + clock.getMonotonicMs() - startMs
         if (!fix || Math.abs(clock.getEpochMs() - fix.epochMs) > ageLimitMs) return
         if (!pendingRequests.has(settleRequest) || fix.accuracyM > (bestFix ?? fix).accuracyM)
@@ -44,8 +44,8 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
         if (fix.accuracyM <= targetAccuracyM) settleRequest()
       }
 
-      async function consultService(): Promise<void> {
-        considerFix(await readLastKnownFix().catch(() => null))
+      async function queryLocationService(): Promise<void> {
+        evaluateFix(await readLastKnownFix().catch(() => null))
         if (!pendingRequests.has(settleRequest)) return
         await source.refreshIsEnabled()
         if (!source.store.getState().isEnabled) settleRequest()
@@ -55,9 +55,9 @@ export function createFixRequests({ clock, location }: Services, source: FixSour
       signal?.addEventListener('abort', settleRequest)
       const cancelTimer = clock.setTimeout(settleRequest, timeoutMs)
       // At the balanced rate the next fix could be a minute away.
-      const unsubscribe = source.subscribeToFixes('nearPlace', considerFix)
-      considerFix(source.store.getState().latestFix)
-      if (pendingRequests.has(settleRequest)) void consultService()
+      const unsubscribe = source.subscribeToFixes('nearPlace', evaluateFix)
+      evaluateFix(source.store.getState().latestFix)
+      if (pendingRequests.has(settleRequest)) void queryLocationService()
     })
 
   return {

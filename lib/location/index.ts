@@ -62,7 +62,7 @@ export function createLocationTracker(context: ModuleContext): LocationTracker {
       store.setState({ isEnabled })
       if (isEnabled) renewService()
     } catch {
-      // The last known value stands.
+      // `isEnabled` keeps its last value.
     }
   }
 
@@ -104,7 +104,7 @@ export function createLocationTracker(context: ModuleContext): LocationTracker {
     requestFix: (request) => (isAllowed() ? requests.requestFix(request) : Promise.resolve(null)),
     ingestFixes(batch) {
       if (!isStarted) return
-      // A task that delivers fixes nobody needs has survived a failed attempt to end it.
+      // Fixes that arrive with no profile selected mean that unregistering the task failed.
       if (!unsubscribeFromService) return void updateService()
       const sortedFixes = batch.flatMap((fix) => sanitizeFix(fix) ?? [])
       sortedFixes.sort((left, right) => left.epochMs - right.epochMs).forEach(handleFix)

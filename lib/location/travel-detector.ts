@@ -21,7 +21,7 @@ export function createTravelDetector(): TravelDetector {
       return fix.speedMps > TRAVEL_SPEED_MPS && !contradictsSpeed(previousFix, fix, fix.speedMps)
     }
     if (!previousFix || !earlierFix) return false
-    // An outlier makes two fast legs that lead nowhere, and a position shift makes only one.
+    // An outlier gives two fast steps with no net displacement; a position shift gives only one.
     const slowestMps = Math.min(
       computeMinSpeedMps(earlierFix, previousFix),
       computeMinSpeedMps(previousFix, fix),

@@ -10,8 +10,8 @@ import { createStore } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
 
 const THROTTLE_INTERVAL_MS = 250
-/** In display steps. Above 0.5, noise at a rounding boundary does not make a value flicker. */
-const DISPLAY_HYSTERESIS = 0.8
+/** Above 0.5, noise at a rounding boundary does not make a value flicker. */
+const DISPLAY_HYSTERESIS_STEPS = 0.8
 const EMPTY_HISTORY: readonly number[] = []
 
 const DISPLAY_STEPS_PER_UNIT: Record<ReadingName, number> = {
@@ -114,8 +114,13 @@ export function mapReadings<Value>(
   return Object.fromEntries(entries) as Record<ReadingName, Value>
 }
 
-function roundForDisplay(value: number, shownValue: number | null, stepsPerUnit: number): number {
+function roundForDisplay(
+  value: number,
+  displayedValue: number | null,
+  stepsPerUnit: number
+): number {
   const isWithinHysteresis =
-    shownValue !== null && Math.abs(value - shownValue) * stepsPerUnit < DISPLAY_HYSTERESIS
-  return isWithinHysteresis ? shownValue : Math.round(value * stepsPerUnit) / stepsPerUnit + 0
+    displayedValue !== null &&
+    Math.abs(value - displayedValue) * stepsPerUnit < DISPLAY_HYSTERESIS_STEPS
+  return isWithinHysteresis ? displayedValue : Math.round(value * stepsPerUnit) / stepsPerUnit + 0
 }

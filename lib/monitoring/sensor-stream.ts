@@ -20,7 +20,7 @@ export interface SampleConsumer<Sample> {
 
 export interface SensorStream {
   setMode(mode: StreamMode): void
-  /** Also retries a subscription that failed. Nothing waits for the answer, which may never come. */
+  /** Also retries a subscription that failed. May never settle, so callers must not await it. */
   refreshAvailability(): Promise<void>
   getStatus(): ReadingStatus
   /** Whether the subscription is younger than `maxAgeMs` and has delivered no sample yet. */
@@ -91,7 +91,7 @@ export function createSensorStream<Name extends SensorName>(
       try {
         isAvailable = await sensors[name].isAvailable()
       } catch {
-        // The previous answer stands.
+        // `isAvailable` keeps its last value.
       }
       updateSubscription()
       onChange()

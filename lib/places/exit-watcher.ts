@@ -41,8 +41,8 @@ export function watchPlaceExits(
     const hasMoved = previousFix !== null && computeMinDistanceM(previousFix, fix) > 0
     const needsConfirmation = Object.keys(result.pendingCrossings).length > 0
     previousFix = fix
-    if (!isNearPlace) lowerRate()
-    else if (hasMoved || reportsMovement(fix) || needsConfirmation) raiseRate()
+    if (!isNearPlace) lowerLocationRate()
+    else if (hasMoved || reportsMovement(fix) || needsConfirmation) raiseLocationRate()
   }
 
   /** Polled, because the monitor's store is not updated in the background. */
@@ -52,17 +52,17 @@ export function watchPlaceExits(
     if (stepCount === null || previousStepCount === null) return
     if (stepCount - previousStepCount < MIN_WALKING_STEP_COUNT) return
     const { places } = repository.store.getState()
-    if (isNearPlace || places.some((place) => place.insideState !== 'outside')) raiseRate()
+    if (isNearPlace || places.some((place) => place.insideState !== 'outside')) raiseLocationRate()
   }
 
-  function raiseRate(): void {
+  function raiseLocationRate(): void {
     // The balanced subscription below receives the fixes; this one only sets their rate.
     releaseFastRate ??= location.subscribeToFixes('nearPlace', () => undefined)
     cancelMovementTimer?.()
-    cancelMovementTimer = clock.setTimeout(lowerRate, MOVEMENT_TIMEOUT_MS)
+    cancelMovementTimer = clock.setTimeout(lowerLocationRate, MOVEMENT_TIMEOUT_MS)
   }
 
-  function lowerRate(): void {
+  function lowerLocationRate(): void {
     cancelMovementTimer?.()
     releaseFastRate?.()
     releaseFastRate = undefined
@@ -74,6 +74,6 @@ export function watchPlaceExits(
   return () => {
     unsubscribeFromFixes()
     cancelStepPoll?.()
-    lowerRate()
+    lowerLocationRate()
   }
 }

@@ -25,7 +25,7 @@ interface SpeechState {
 export interface SpeechQueue {
   store: ReadonlyStore<SpeechState>
   enqueueRequest(request: SpeechRequest): void
-  /** Interrupts the current utterance and plays `text`, whatever quiet hours and snooze say. */
+  /** Interrupts the current utterance and plays `text`, ignoring quiet hours and snooze. */
   playImmediately(request: Pick<SpeechRequest, 'id' | 'text'>): void
   /** Stops the current utterance and drops the pending ones. */
   cancelSpeech(): void

@@ -7,7 +7,7 @@ import {
   type Size,
 } from '@/lib/walk-display/geometry'
 
-const VERTICAL_MARGIN = 4
+const VERTICAL_MARGIN_PX = 4
 /** The smallest altitude range that fills the height, so that a level walk looks level. */
 const MIN_RANGE_M = 10
 const MAX_BUCKET_COUNT = 100
@@ -26,7 +26,7 @@ export function computeAltitudeLayout(
   if (altitudesM.length < 2) return null
   const rangeM = computeRange(altitudesM)
   const pixelsPerMetre =
-    (height - 2 * VERTICAL_MARGIN) / Math.max(MIN_RANGE_M, rangeM.max - rangeM.min)
+    (height - 2 * VERTICAL_MARGIN_PX) / Math.max(MIN_RANGE_M, rangeM.max - rangeM.min)
   const originY = height / 2 + getMidpoint(rangeM) * pixelsPerMetre
   const points = altitudesM.map((altitudeM, index) => ({
     x: (width * index) / (altitudesM.length - 1),

@@ -14,11 +14,11 @@ export function groupByDay<Item>(
   items: readonly Item[],
   getDayIndex: (item: Item) => number
 ): DayGroupEntry<Item>[] {
-  const dayIndices = items.map(getDayIndex)
+  const dayIndexes = items.map(getDayIndex)
   return items.map((item, index) => ({
     item,
-    isFirstOfDay: dayIndices[index] !== dayIndices[index - 1],
-    isLastOfDay: dayIndices[index] !== dayIndices[index + 1],
+    isFirstOfDay: dayIndexes[index] !== dayIndexes[index - 1],
+    isLastOfDay: dayIndexes[index] !== dayIndexes[index + 1],
   }))
 }
 

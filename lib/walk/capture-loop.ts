@@ -90,7 +90,7 @@ export function startCaptureLoop(context: CaptureLoopContext): CaptureLoop {
     isCapturing = false
     if (isStopped || isWarmingUp) return
     publishAvailability()
-    // After an outage, several frames of the same spot would be useless.
+    // After an outage, the pending frames would all show the same position.
     if (!hasSucceeded) schedule.trimBacklog(1)
     const { isBatteryLow } = store.getState()
     const intervalMs = isBatteryLow ? LOW_BATTERY_ANALYSIS_INTERVAL_MS : ANALYSIS_INTERVAL_MS

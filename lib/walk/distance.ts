@@ -19,7 +19,7 @@ const STOP_DURATION_S = 10
 /** Receivers understate walking speed, so the bound that it gives needs headroom. */
 const SPEED_BOUND_FACTOR = 1.5
 /** Distance that was held back is released at this rate, on top of the current speed. */
-const CATCH_UP_SPEED_MPS = 1.5
+const BACKLOG_RELEASE_SPEED_MPS = 1.5
 
 export interface DistanceFilter {
   /** Returns the metres that `fix` adds to the distance walked; never negative. */
@@ -97,7 +97,7 @@ export function createDistanceFilter(): DistanceFilter {
       if (!isWalking) trackStanding(step)
       if (isWalking) trackWalking(step)
       const stepM = Math.min(stepBoundM, computeDistanceM(step.from, fix))
-      const releasedM = Math.min(backlogM, stepM + CATCH_UP_SPEED_MPS * step.elapsedS)
+      const releasedM = Math.min(backlogM, stepM + BACKLOG_RELEASE_SPEED_MPS * step.elapsedS)
       backlogM -= releasedM
       return releasedM
     },

@@ -13,7 +13,7 @@ export interface FrameSchedule {
   /** The index of the interval whose frame is due, or null. */
   getDueIntervalIndex(): number | null
   markFrameSaved(intervalIndex: number): void
-  /** Gives up the frames of ended intervals, except the latest `keptCount`. */
+  /** Drops the pending frames of ended intervals, except the latest `keptCount`. */
   trimBacklog(keptCount: number): void
   getNextFrameDistanceM(): number
 }

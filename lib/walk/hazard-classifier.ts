@@ -9,7 +9,7 @@ const MIN_PERSON_SCORE = 0.25
 const MIN_LARGE_OBJECT_SCORE = 0.35
 const MIN_PERSON_HEIGHT_FRACTION = 0.15
 const LARGE_OBJECT_AREA_FRACTION = 0.35
-const DARK_LUMINANCE = 0.15
+const DARK_LUMINANCE_THRESHOLD = 0.15
 
 /** With a null `modelOutput`, only darkness is judged. */
 export function classifyHazards(
@@ -18,7 +18,9 @@ export function classifyHazards(
 ): HazardAnalysis {
   const boxes = modelOutput ? decodeHazardBoxes(modelOutput) : []
   const hazards = HAZARDS.filter((hazard) =>
-    hazard === 'dark' ? meanLuminance < DARK_LUMINANCE : boxes.some((box) => box.hazard === hazard)
+    hazard === 'dark'
+      ? meanLuminance < DARK_LUMINANCE_THRESHOLD
+      : boxes.some((box) => box.hazard === hazard)
   )
   return { hazards, boxes, meanLuminance }
 }

@@ -28,11 +28,12 @@ export function prepareModelInput(pixels: RawPixels): ModelInput {
     target[targetIndex++] = (second >> 8) | (third << 16)
     target[targetIndex++] = (third >> 16) | (fourth << 8)
 
-    const greens = (first & 0xff00) + (second & 0xff00) + (third & 0xff00) + (fourth & 0xff00)
-    const bluesAndReds = first + second + third + fourth - greens
-    redSum += bluesAndReds & 0xffff
-    greenSum += greens >> 8
-    blueSum += bluesAndReds >> 16
+    const packedGreenSum =
+      (first & 0xff00) + (second & 0xff00) + (third & 0xff00) + (fourth & 0xff00)
+    const packedBlueRedSum = first + second + third + fourth - packedGreenSum
+    redSum += packedBlueRedSum & 0xffff
+    greenSum += packedGreenSum >> 8
+    blueSum += packedBlueRedSum >> 16
   }
   const lumaSum = 0.299 * redSum + 0.587 * greenSum + 0.114 * blueSum
   return { rgbBytes: new Uint8Array(target.buffer), meanLuminance: lumaSum / (255 * pixelCount) }

@@ -28,17 +28,17 @@ export function createConfigurationTracker(
   let contentJson = ''
 
   function getContent(): ConfigurationContent {
-    const current = settings.store.getState()
+    const currentSettings = settings.store.getState()
     return {
       logStartedAt: logStart.getEpochMs(),
-      enabledDetectors: getEnabledDetectors(current),
-      floorThresholdM: current.floorThresholdM,
-      shakeThresholdG: current.shakeThresholdG,
-      magnetDeltaUT: current.magnetDeltaUT,
-      voiceRate: current.voiceRate,
-      quietStart: current.quietStart ?? undefined,
-      quietEnd: current.quietEnd ?? undefined,
-      snoozedAt: current.snoozedAt ?? undefined,
+      enabledDetectors: getEnabledDetectors(currentSettings),
+      floorThresholdM: currentSettings.floorThresholdM,
+      shakeThresholdG: currentSettings.shakeThresholdG,
+      magnetDeltaUT: currentSettings.magnetDeltaUT,
+      voiceRate: currentSettings.voiceRate,
+      quietStart: currentSettings.quietStart ?? undefined,
+      quietEnd: currentSettings.quietEnd ?? undefined,
+      snoozedAt: currentSettings.snoozedAt ?? undefined,
       isTravelling: location.store.getState().isTravelling,
       phrasings: SENSOR_PHRASINGS,
       cooldownStartedAt,

@@ -40,7 +40,7 @@ export function createHandOver({ clock, onChange, publishDetection }: HandOverOp
 
   function setLease(lease: Lease): void {
     watchDetectors = lease.watchDetectors
-    const releasedDetections = heldDetections.filter((held) => !isLeased(held))
+    const releasedDetections = heldDetections.filter((heldDetection) => !isLeased(heldDetection))
     heldDetections = heldDetections.filter(isLeased)
     onChange(lease)
     releasedDetections.forEach(publishDetection)
@@ -69,7 +69,9 @@ export function createHandOver({ clock, onChange, publishDetection }: HandOverOp
       return true
     },
     recordWatchDetection(detection) {
-      heldDetections = heldDetections.filter((held) => !isSameEvent(held, detection))
+      heldDetections = heldDetections.filter(
+        (heldDetection) => !isSameEvent(heldDetection, detection)
+      )
       if (Math.abs(clock.getEpochMs() - detection.detectedAt) > SAME_EVENT_WINDOW_MS) return
       latestWatchDetections.set(detection.event.kind, detection)
     },

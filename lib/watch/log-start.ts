@@ -31,7 +31,7 @@ export async function loadLogStart({ database, services }: ModuleContext): Promi
       startedAt = epochMs
       ensureStored()
     },
-    // Times are compared only for a watch that had not heard of the deletion, so that setting the
+    // Times are compared only for a watch that had not received the deletion, so that setting the
     // clock back does not discard new remarks.
     isDeleted: ({ logStartedAt, detectedAt }) =>
       logStartedAt !== startedAt &&

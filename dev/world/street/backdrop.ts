@@ -15,7 +15,7 @@ import {
 } from '@/dev/world/street/shapes'
 import { RADIANS_PER_DEGREE } from '@/lib/location/geodesy'
 
-const UNITS_PER_DEGREE = 6
+const PIXELS_PER_DEGREE = 6
 const CLOUD_COUNT = 14
 const ROAD_HALF_WIDTH_M = 1.4
 const MAX_DASH_DEPTH_M = 40
@@ -53,18 +53,18 @@ export function drawGround(projection: Projection): Shape[] {
 
 function drawCloud(index: number, headingDeg: number): Shape {
   const bearingDeg = ((index + hashToFraction(index) / 2) * 360) / CLOUD_COUNT
-  const x = SCENE_WIDTH / 2 + (((bearingDeg - headingDeg + 540) % 360) - 180) * UNITS_PER_DEGREE
+  const x = SCENE_WIDTH / 2 + (((bearingDeg - headingDeg + 540) % 360) - 180) * PIXELS_PER_DEGREE
   const y = 70 + 90 * (index % 2) + 50 * hashToFraction(index + 50)
   const outline = 'a9 9 0 0 1 3-17a17 17 0 0 1 32-6a13 13 0 0 1 20 7a8 8 0 0 1 2 16Z'
   return { fill: '#eef3f1', path: `M${x} ${y}${outline}` }
 }
 
-function drawHills(fill: string, headingDeg: number, meanHeight: number): Shape {
+function drawHills(fill: string, headingDeg: number, meanHeightPx: number): Shape {
   const ridge = Array.from({ length: 37 }, (_, index): Point => {
     const x = (index * SCENE_WIDTH) / 36
-    const bearingRad = (headingDeg + x / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE
+    const bearingRad = (headingDeg + x / PIXELS_PER_DEGREE) * RADIANS_PER_DEGREE
     const variation = 0.4 * Math.sin(5 * bearingRad) + 0.2 * Math.sin(13 * bearingRad)
-    return [x, HORIZON_Y - meanHeight * (1 + variation)]
+    return [x, HORIZON_Y - meanHeightPx * (1 + variation)]
   })
   return createPolygon(fill, [...ridge, [SCENE_WIDTH, SCENE_HEIGHT], [0, SCENE_HEIGHT]])
 }

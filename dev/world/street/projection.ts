@@ -2,7 +2,7 @@ import { SCENE_WIDTH, type Point } from '@/dev/world/street/shapes'
 
 /** Keeps the road under 35% of the frame, because the model sometimes detects it as an object. */
 export const HORIZON_Y = 325
-export const FOCAL_LENGTH = 420
+export const FOCAL_LENGTH_PX = 420
 export const MIN_DEPTH_M = 1.5
 export const MAX_DEPTH_M = 110
 const CAMERA_HEIGHT_M = 1.2
@@ -20,8 +20,8 @@ export function createProjection(odometerM: number): Projection {
   return {
     odometerM,
     projectPoint: (offsetM, heightM, depthM) => [
-      SCENE_WIDTH / 2 + (FOCAL_LENGTH * (offsetM + (curvaturePerM * depthM ** 2) / 2)) / depthM,
-      HORIZON_Y + (FOCAL_LENGTH * (CAMERA_HEIGHT_M - heightM)) / depthM,
+      SCENE_WIDTH / 2 + (FOCAL_LENGTH_PX * (offsetM + (curvaturePerM * depthM ** 2) / 2)) / depthM,
+      HORIZON_Y + (FOCAL_LENGTH_PX * (CAMERA_HEIGHT_M - heightM)) / depthM,
     ],
   }
 }

@@ -1,6 +1,6 @@
 import {
   applyHaze,
-  FOCAL_LENGTH,
+  FOCAL_LENGTH_PX,
   listVisibleSlots,
   type Projection,
 } from '@/dev/world/street/projection'
@@ -49,10 +49,10 @@ export function drawRoadside(projection: Projection): Shape[] {
 }
 
 function createPlane({ projectPoint }: Projection, side: number, depthM: number): Plane {
-  const project = ([outwardM, heightM]: Point): Point =>
+  const projectPlanePoint = ([outwardM, heightM]: Point): Point =>
     projectPoint(side * outwardM, heightM, depthM)
   const drawPolygon: Plane['drawPolygon'] = (color, points) =>
-    createPolygon(applyHaze(color, depthM), points.map(project))
+    createPolygon(applyHaze(color, depthM), points.map(projectPlanePoint))
   return {
     drawPolygon,
     drawRectangle: (color, [x, y], [width, height]) =>
@@ -63,8 +63,8 @@ function createPlane({ projectPoint }: Projection, side: number, depthM: number)
         [x, y + height],
       ]),
     drawCircle(color, center, radiusM) {
-      const radius = (FOCAL_LENGTH * radiusM) / depthM
-      return createEllipse(applyHaze(color, depthM), project(center), [radius, radius])
+      const radius = (FOCAL_LENGTH_PX * radiusM) / depthM
+      return createEllipse(applyHaze(color, depthM), projectPlanePoint(center), [radius, radius])
     },
   }
 }

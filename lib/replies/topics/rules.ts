@@ -15,11 +15,12 @@ interface TopicRule {
 const I_AM = '(am i|i am)'
 const I_HAVE = '(have i|i have|did i|i did|i)'
 const COMPASS_POINT = '((north|south)(east|west)?|east|west)(wards?|bound)?'
-const WARMTH = '(hot|hotter|cold|colder|warm|warmer|freezing|mild|scorching|boiling)'
-const OUTSIDE = '(( \\S+){0,3} (outside|outdoors)|( is it| it is| day)? out( there| today|$))'
-const NEED =
+const TEMPERATURE_ADJECTIVE = '(hot|hotter|cold|colder|warm|warmer|freezing|mild|scorching|boiling)'
+const OUTDOORS_SUFFIX =
+  '(( \\S+){0,3} (outside|outdoors)|( is it| it is| day)? out( there| today|$))'
+const CLOTHING_VERB =
   '(need|want|take|taking|bring|bringing|grab|pack|carry|wear|put on|leave|without)( an?| my| the| some)?'
-const STOREY = '(floors?|storeys?|story|stories|levels?|flights?)'
+const FLOOR_NOUN = '(floors?|storeys?|story|stories|levels?|flights?)'
 
 export const TOPIC_RULES = {
   status: {
@@ -40,7 +41,7 @@ export const TOPIC_RULES = {
       `how (high|low|far (up|down|above|below))( \\S+){0,4} (${I_AM}|${I_HAVE} (gone|go|come|climbed|climb))`,
       'how (high|low|far (up|down))( up| down)? is this|(above|below)( the| my)? (reference|baseline)',
       `(what|many|ground|top|first|second|third|same|another|different|current) (floors?|storeys?)`,
-      `(${STOREY}|stairs|metres|meters|feet)( \\S+){0,3} (climb|climbed)|${I_AM} (upstairs|downstairs|underground|higher|lower)`,
+      `(${FLOOR_NOUN}|stairs|metres|meters|feet)( \\S+){0,3} (climb|climbed)|${I_AM} (upstairs|downstairs|underground|higher|lower)`,
       `(metres?|meters?|feet|floors?|storeys?) (up|down|above|below|higher|lower)`,
       '(up|down) \\S+ (floors?|storeys?)',
       '(lift|elevator|escalator|stairs)( \\S+){0,2} (up|down)',
@@ -48,11 +49,11 @@ export const TOPIC_RULES = {
     weakKeywords: [
       'upstairs|downstairs|underground|basement|uphill|downhill|vertical|floors|storeys',
       'climb|climbed|climbing|ascended|ascent|descend|descended|descent',
-      `(far|${STOREY}) (up|down|above|below|high|higher|lower)|(off|above|below)( the)? ground`,
+      `(far|${FLOOR_NOUN}) (up|down|above|below|high|higher|lower)|(off|above|below)( the)? ground`,
       `how (high|low|deep)|high up|up high|low down|higher or lower|(metres?|meters?|feet) high`,
       `${I_AM}( any| much)? (high|higher|lower|above|below)`,
       '(gone|go|went|going|come|came|moved?) (up|down|higher|lower)|up or down',
-      `(what|many) ${STOREY}( of stairs)? (${I_AM}|${I_HAVE} (gone|come))|^(my )?floor( number| level)?$`,
+      `(what|many) ${FLOOR_NOUN}( of stairs)? (${I_AM}|${I_HAVE} (gone|come))|^(my )?floor( number| level)?$`,
     ],
   },
   direction: {
@@ -86,12 +87,12 @@ export const TOPIC_RULES = {
       'sunny|sunshine|sun (is )?(out|shining)|clouds|cloudy|overcast|the wind|windy|breezy|gales?',
       'storms?|stormy|thunder|thundering|thunderstorms?|lightning',
       'umbrellas?|brolly|raincoat|wellies|waterproofs|sunscreen|suncream',
-      `${NEED}( warm| big| light| winter)? (coats?|jackets?|jumper|sweater|scarf|gloves|hat|shorts|sunglasses|thermals)`,
-      `(is it|it is|it be|it get|it getting)( too| that| a bit)? ${WARMTH}|how ${WARMTH} (is|will) it|is it (dry enough|too wet)`,
-      `(${WARMTH}|degrees|like|how is it|looking|feel|nice|lovely|pleasant|wet|damp|dry|cool|bright|grey|bad|awful|horrible|miserable|grim|doing|conditions)${OUTSIDE}`,
+      `${CLOTHING_VERB}( warm| big| light| winter)? (coats?|jackets?|jumper|sweater|scarf|gloves|hat|shorts|sunglasses|thermals)`,
+      `(is it|it is|it be|it get|it getting)( too| that| a bit)? ${TEMPERATURE_ADJECTIVE}|how ${TEMPERATURE_ADJECTIVE} (is|will) it|is it (dry enough|too wet)`,
+      `(${TEMPERATURE_ADJECTIVE}|degrees|like|how is it|looking|feel|nice|lovely|pleasant|wet|damp|dry|cool|bright|grey|bad|awful|horrible|miserable|grim|doing|conditions)${OUTDOORS_SUFFIX}`,
     ],
     weakKeywords: [
-      `${WARMTH}|degrees|celsius|centigrade|fahrenheit|winds?( speed)?|breeze|cloud|showers|hail|sky`,
+      `${TEMPERATURE_ADJECTIVE}|degrees|celsius|centigrade|fahrenheit|winds?( speed)?|breeze|cloud|showers|hail|sky`,
       '(is it|it is|it be|it stay) (wet|dry|pouring|spitting|(above|below) (zero|freezing))',
       '(it|today) an? (nice|lovely|fine) day|(conditions|climate)(( like)? in .*)?',
       '^(what about |how about )?outside$|(look|clear) outside|what (should i|do i|to) wear',
@@ -144,7 +145,7 @@ export const EXCLUSIONS = [
   '(height|altitude|elevation|direction|temperature) of (?!(this|here|my|travel|the (air|phone))\\b)\\S+',
   `where (is|are|did i \\S+) my (?!phone (facing|pointing))\\S+|what floor is (the|my) \\S+`,
   'under the weather|weather (the|a|this) storm|fair weather|rain check|take by storm',
-  `(my|a|your|body) temperature|a cold( now)?$|(${I_AM}|i look) (hot|cool)$|(are you|you are) ${WARMTH}`,
+  `(my|a|your|body) temperature|a cold( now)?$|(${I_AM}|i look) (hot|cool)$|(are you|you are) ${TEMPERATURE_ADJECTIVE}`,
   '(sales|economic|financial|budget) forecast',
   '(under( \\S+){0,3}|no|blood|tyres?|tires?|water|peer) pressure|pressure (cooker|washer|.*(tyres?|tires?))',
   '(next|first|what|what are the) steps|^steps to (?!date|go)|steps to \\S+ an?|steps are in',

@@ -36,9 +36,9 @@ function isSingleTypingError(typed: string, expected: string): boolean {
 
   if (hasEqualSuffix(0, 1)) return typed.length >= MIN_LENGTHS.omission
   if (hasEqualSuffix(1, 0)) {
-    const neighbours = [typed[index - 1], typed[index + 1] ?? typed[index - 1]]
-    const isStrayKey = neighbours.some((letter) => areKeysAdjacent(typed[index], letter))
-    return typed.length >= MIN_LENGTHS.insertion && isStrayKey
+    const adjacentLetters = [typed[index - 1], typed[index + 1] ?? typed[index - 1]]
+    const isAdjacentKey = adjacentLetters.some((letter) => areKeysAdjacent(typed[index], letter))
+    return typed.length >= MIN_LENGTHS.insertion && isAdjacentKey
   }
   if (hasEqualSuffix(1, 1)) {
     const areVowels = VOWELS.includes(typed[index]) && VOWELS.includes(expected[index])

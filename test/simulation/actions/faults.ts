@@ -33,13 +33,13 @@ const SETTLING_SERVICE_PATHS = ['connection', 'permissions']
 const isFallibleCall = ([source]: unknown[]) => source !== 'ROLLBACK'
 
 export const FAULT_ACTIONS: DeviceActions = {
-  breakService: [8, breakService],
-  breakHalfOfServices: [2, breakHalfOfServices],
-  degradeHardware: [6, degradeHardware],
+  injectServiceFault: [8, injectServiceFault],
+  injectMultiServiceFault: [2, injectMultiServiceFault],
+  injectHardwareFault: [6, injectHardwareFault],
   fillStorage: [2, fillStorage],
 }
 
-function breakService(simulation: Simulation) {
+function injectServiceFault(simulation: Simulation) {
   const { random } = simulation
   const path = random.sampleItem([...SERVICE_PATHS, ...SETTLING_SERVICE_PATHS])
   const mode = random.sampleItem([
@@ -55,7 +55,7 @@ function breakService(simulation: Simulation) {
   })
 }
 
-export function breakHalfOfServices(simulation: Simulation) {
+export function injectMultiServiceFault(simulation: Simulation) {
   const { random } = simulation
   const paths = SERVICE_PATHS.filter(() => random.sampleBoolean())
   const mode = random.sampleItem(['throw', 'stall', 'hang'] as const)
@@ -82,7 +82,7 @@ function fillStorage(simulation: Simulation) {
   startStateFault(simulation, ['storage', device.walk.frameStore, { freeByteCount: 100 }])
 }
 
-function degradeHardware(simulation: Simulation) {
+function injectHardwareFault(simulation: Simulation) {
   const { device, gpsReceiver, random } = simulation
   const { sampleItem } = random
   const getDeliveryDelaysMs = () =>

@@ -3,7 +3,7 @@ import { shakePhone } from '@/dev/world/sensor-scenarios'
 import { walkMeasuredDistance } from '@/dev/world/walk-scenarios'
 import { HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
 import { PERSON, setScene } from '@/test/simulation/actions/activities'
-import { breakHalfOfServices } from '@/test/simulation/actions/faults'
+import { injectMultiServiceFault } from '@/test/simulation/actions/faults'
 import { askQuestion } from '@/test/simulation/actions/home'
 import { restoreDefaults, updateSettings } from '@/test/simulation/actions/settings'
 import { stopWalk } from '@/test/simulation/actions/walk'
@@ -50,7 +50,7 @@ export async function checkLiveness(simulation: Simulation) {
 async function exerciseBrokenServices(simulation: Simulation) {
   const { clock, world } = simulation
   const app = await recoverApp(simulation)
-  breakHalfOfServices(simulation)
+  injectMultiServiceFault(simulation)
   world.setRunning(true)
   void runCommand(simulation, 'startWalk', app.runtime.walk.startWalk)
   askQuestion(simulation, app, 'Is it raining?')

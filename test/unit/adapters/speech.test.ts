@@ -91,13 +91,13 @@ describe('iOS', () => {
     ['is retried', () => {}, false],
     ['leaves a new utterance alone', ({ enqueueUtterance }) => enqueueUtterance(), true],
     ['leaves recognition alone', ({ session }) => (session.isRecognizing = true), true],
-  ])('a failed deactivation %s', async (_description, intervene, isExpectedActive) => {
+  ])('a failed deactivation %s', async (_description, performAction, isExpectedActive) => {
     const fixture = setUpSpeech()
     fixture.session.isBusy = true
     fixture.enqueueUtterance().onDone()
     await fixture.clock.advanceTime(0)
     fixture.session.isBusy = false
-    intervene(fixture)
+    performAction(fixture)
     await fixture.clock.advanceTime(2000)
     expect(fixture.session.isActive).toBe(isExpectedActive)
   })

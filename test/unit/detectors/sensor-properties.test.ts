@@ -32,7 +32,7 @@ test.each([
   { kind: 'shake', createDetector: createShakeDetector, threshold: 2.5, cooldownS: 30 },
   { kind: 'magnet', createDetector: createMagnetDetector, threshold: 40, cooldownS: 60 },
 ])(
-  'no sequence beats the $kind threshold or cooldown',
+  'no sequence violates the $kind threshold or cooldown',
   ({ createDetector, threshold, cooldownS }) => {
     const axisArbitrary = fc.integer({ min: -30, max: 30 }).map((value) => (value * threshold) / 10)
     const vectorArbitrary = fc.oneof(
@@ -54,7 +54,7 @@ test.each([
   }
 )
 
-test('no sequence beats the floor threshold or dwell time, or corrupts the altitude', () => {
+test('no sequence violates the floor threshold or dwell time, or corrupts the altitude', () => {
   const pressureArbitrary = fc
     .oneof(
       { arbitrary: fc.integer({ min: 100_000, max: 100_200 }), weight: 9 },

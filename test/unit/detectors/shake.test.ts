@@ -101,7 +101,7 @@ describe.each([15, 50, 400])('at %d Hz', (rateHz) => {
     expect(detectShakes(motion, 4, { rateHz })).toHaveLength(1)
   })
 
-  test('setting off, breaking into a run, slowing down and stopping are silent', () => {
+  test('starting, accelerating to a run, slowing down and stopping are silent', () => {
     const motion = concatenateMotions(
       [0, AT_REST],
       [3, WALKING],

@@ -24,7 +24,7 @@ test('requests each permission in its own step, and stays complete after a relau
 })
 
 test.each(['acceptStep', 'skipStep'] as const)(
-  '%s passes over the steps whose prerequisite is missing',
+  '%s skips the steps whose prerequisite is missing',
   async (command) => {
     const { runtime, showPrompt } = await launchFreshInstall()
     showPrompt.mockResolvedValue('denied')
@@ -39,7 +39,7 @@ test.each(['acceptStep', 'skipStep'] as const)(
   }
 )
 
-test('passes over permissions that are granted, blocked or not applicable', async () => {
+test('skips permissions that are granted, blocked or not applicable', async () => {
   const { runtime } = await launchFreshInstall({
     statuses: { motion: 'granted', camera: 'blocked', speechRecognition: 'notApplicable' },
   })

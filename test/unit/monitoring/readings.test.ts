@@ -32,7 +32,7 @@ describe('subscriptions', () => {
     expect(device.sensors.getSubscriptionCount()).toBe(0)
   })
 
-  test('a one-off reading gives up on a silent sensor after 1.5 s', async () => {
+  test('a one-off reading times out on a silent sensor after 1.5 s', async () => {
     const { device, monitor, updateSettings, clock } = await launchMonitorInWorld()
     device.sensors.store.setState({ pressure: 'stalled' })
     await updateSettings({ monitoring: false })

@@ -101,7 +101,7 @@ test('squeezing the phone changes its pressure without a floor remark', async ()
   expect(monitor.getSnapshot().relAltM).toBeCloseTo(0, 0)
 })
 
-test('monitoring and speech go on when writes fail, and the user is told once', async () => {
+test('monitoring and speech continue when writes fail, and the user is told once', async () => {
   const { runScenario, device, getSpokenTexts, notices } = await launchMonitorInWorld()
   failDatabaseWrites(device)
   await runScenario(triggerEveryDetector)
@@ -109,7 +109,7 @@ test('monitoring and speech go on when writes fail, and the user is told once', 
   expect(notices).toMatchObject([{ severity: 'warning' }])
 })
 
-test('monitoring goes on when the speech engine is silent', async () => {
+test('monitoring continues when the speech engine is silent', async () => {
   const { runScenario, device, readRemarks, clock } = await launchMonitorInWorld()
   device.speech.store.setState({ condition: 'silent' })
   await runScenario(triggerEveryDetector)

@@ -85,7 +85,7 @@ describe('the baseline', () => {
     }
   })
 
-  test('stays put on a hill while steps are counted', async () => {
+  test('is unchanged on a hill while steps are counted', async () => {
     const { world, clock, monitor, readRemarks } = await launchMonitorInWorld()
     world.startMotion({ gait: 'walking', verticalSpeedMps: 2 / 60 })
     clock.advanceTimeSync(5 * MINUTE_MS)

@@ -101,7 +101,7 @@ test('the command prints a line per recording, and stops with status 1 at a bad 
   expect(status).toBe(1)
 })
 
-test('a replay keeps the recording’s clock, whatever its origin and despite a wild timestamp', async () => {
+test('a replay keeps the recording’s clock, whatever its origin and despite an outlier timestamp', async () => {
   const samples = LIFT_SAMPLES.map((sample) => ({
     ...sample,
     timestampMs: sample.timestampMs + 1.7e12,

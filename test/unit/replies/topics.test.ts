@@ -11,16 +11,18 @@ const relatedCases = Object.entries(relatedQuestionsByTopic).flatMap(([expected,
 )
 
 test('classifies at least 98% of the related questions correctly', () => {
-  const misses = relatedCases.filter(
+  const misclassifiedCases = relatedCases.filter(
     ({ question, expected }) => classifyQuestion(question).sort().join('+') !== expected
   )
   expect(relatedCases.length).toBeGreaterThan(300)
-  expect(misses.slice(Math.floor(relatedCases.length * 0.02))).toEqual([])
+  expect(misclassifiedCases.slice(Math.floor(relatedCases.length * 0.02))).toEqual([])
 })
 
 test('finds no topic in at least 99% of the unrelated questions', () => {
-  const misses = unrelatedQuestions.filter((question) => classifyQuestion(question).length > 0)
-  expect(misses.slice(Math.floor(unrelatedQuestions.length * 0.01))).toEqual([])
+  const misclassifiedCases = unrelatedQuestions.filter(
+    (question) => classifyQuestion(question).length > 0
+  )
+  expect(misclassifiedCases.slice(Math.floor(unrelatedQuestions.length * 0.01))).toEqual([])
 })
 
 test.each(['who won the football', 'is my stepmother home', 'tell me about Ukraine'])(

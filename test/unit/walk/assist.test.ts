@@ -141,23 +141,26 @@ describe('slow and failing hardware', () => {
     ['loadModel', createPendingPromise],
     ['runModel', rejectCall],
     ['runModel', createPendingPromise],
-  ])('with %s replaced by %p, frames and the darkness check go on', async (methodName, method) => {
-    const app = await launchWalkApp()
-    const spy = jest.spyOn(app.device.services.modelRunner, methodName).mockImplementation(method)
-    await app.startWalk()
-    await app.walkDistance(50)
-    app.setLensCovered(true)
-    await app.clock.advanceTime(2000)
-    expect(app.getState().modelStatus).toBe('failed')
-    expect((await app.readFrames()).map(({ hazards }) => hazards)).toEqual([[], [], ['dark']])
+  ])(
+    'with %s replaced by %p, frames and the darkness check continue',
+    async (methodName, method) => {
+      const app = await launchWalkApp()
+      const spy = jest.spyOn(app.device.services.modelRunner, methodName).mockImplementation(method)
+      await app.startWalk()
+      await app.walkDistance(50)
+      app.setLensCovered(true)
+      await app.clock.advanceTime(2000)
+      expect(app.getState().modelStatus).toBe('failed')
+      expect((await app.readFrames()).map(({ hazards }) => hazards)).toEqual([[], [], ['dark']])
 
-    spy.mockRestore()
-    await app.walk.stopWalk()
-    await app.startWalk()
-    app.setDetections(PERSON)
-    await app.clock.advanceTime(1000)
-    expect(app.getState().latestAnalysis.hazards).toContain('person')
-  })
+      spy.mockRestore()
+      await app.walk.stopWalk()
+      await app.startWalk()
+      app.setDetections(PERSON)
+      await app.clock.advanceTime(1000)
+      expect(app.getState().latestAnalysis.hazards).toContain('person')
+    }
+  )
 
   test.each([rejectCall, createPendingPromise])(
     'a camera outage (%p) is reported, then owes one frame',

@@ -134,7 +134,7 @@ describe.each([
 ])('a reference set on the %s', (_name, setReference) => {
   function expectAltitudes(app, expectedM: number) {
     expect(app.runtime.monitor.getSnapshot().relAltM).toBeCloseTo(expectedM, 0)
-    expect(app.watch.session.getRelAltM()).toBeCloseTo(expectedM, 0)
+    expect(app.watch.session.getRelativeAltitudeM()).toBeCloseTo(expectedM, 0)
   }
 
   test('resets both, once', async () => {
