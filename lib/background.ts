@@ -5,7 +5,7 @@ import type { ReadonlyStore, RuntimeModule } from '@/lib/module'
 import type { Places } from '@/lib/places'
 import { getExitBlocker } from '@/lib/places/availability'
 import { getSnoozeEndMs } from '@/lib/remarks/silence'
-import { createServiceNotification } from '@/lib/service-notification'
+import { describeService } from '@/lib/service-notification'
 import { getEnabledDetectors } from '@/lib/settings'
 import type { Unsubscribe } from '@/lib/utils/emitter'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
@@ -61,7 +61,7 @@ export function createBackgroundMonitoring(context: BackgroundContext): Backgrou
     if (getSnoozeEndMs(clock, settings.store.getState().snoozedAt) !== null) {
       cancelSnoozePoll = clock.setTimeout(updateExecution, SNOOZE_POLL_INTERVAL_MS)
     }
-    const notification = createServiceNotification(clock, settings.store.getState())
+    const notification = describeService(clock, settings.store.getState())
     if (notification.body !== serviceRequest?.notification.body) await startService(notification)
   }
 

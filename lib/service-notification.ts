@@ -9,7 +9,7 @@ const STOP_ACTION = { action: 'stop', label: 'Stop' } as const
 const SNOOZE_ACTION = { action: 'snooze', label: 'Hush for an hour' } as const
 
 /** With monitoring off, only a walk keeps the service running. */
-export function createServiceNotification(
+export function describeService(
   clock: Clock,
   { monitoring, snoozedAt }: Pick<Settings, 'monitoring' | 'snoozedAt'>
 ): ServiceNotification {

@@ -1,4 +1,5 @@
 import type { Detector } from '@/lib/detectors/types'
+import { clampValue } from '@/lib/utils/numbers'
 
 export type Signal<Value> = (timeS: number) => Value
 
@@ -22,7 +23,7 @@ export function collectEvents<Sample extends { timestampMs: number }, Event>(
 
 /** Rises from 0 at `startS` to 1 at `startS + durationS`. */
 export function computeRamp(timeS: number, startS: number, durationS: number) {
-  return Math.min(1, Math.max(0, (timeS - startS) / durationS))
+  return clampValue((timeS - startS) / durationS, 0, 1)
 }
 
 /** 1 from `startS` for `durationS`, and otherwise 0. */

@@ -69,18 +69,21 @@ export async function checkErasedData(simulation: Simulation) {
     }
   }
   if (!erasure.isEmptyExpected) return
-  const remainders: unknown[] = [
+  const remainingItems: unknown[] = [
     ...device.walk.frameStore.files.keys(),
     ...device.system.store.getState().notifications,
   ]
   for (const { type, name } of await readTable(simulation, 'sqlite_schema', 'type, name')) {
     const rows = type === 'table' ? await readTable(simulation, name) : []
-    remainders.push(...rows.filter((row) => !isExpectedAfterErasure(simulation, row)))
+    remainingItems.push(...rows.filter((row) => !isExpectedAfterErasure(simulation, row)))
   }
-  assertInvariant(remainders.length === 0, `Survived erasure: ${JSON.stringify(remainders)}`)
+  assertInvariant(
+    remainingItems.length === 0,
+    `Survived erasure: ${JSON.stringify(remainingItems)}`
+  )
 }
 
-/** A watch that has not heard of the erasure makes new remarks. The write history checks old ones. */
+/** A watch unaware of the erasure makes new remarks. The write history checks old ones. */
 function isExpectedAfterErasure({ erasure, watchShakes }: Simulation, { key, json, source }) {
   if (key !== 'lastShake') return FIRST_RUN_KEYS.includes(key) || source === 'watch'
   return watchShakes.get(JSON.parse(json).peakG) > erasure.erasedSequenceNumber

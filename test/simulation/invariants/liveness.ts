@@ -22,7 +22,7 @@ const SPEECH_TIMEOUT_MS = 20_000
 export async function checkLiveness(simulation: Simulation) {
   const { clock, device, world } = simulation
   simulation.logAction('checkLiveness')
-  if (simulation.random.sampleBoolean()) await exerciseBrokenServices(simulation)
+  if (simulation.random.sampleBoolean()) await exerciseFaultyServices(simulation)
   const app = await recoverApp(simulation)
   await checkDeferredDeletions(simulation)
   world.setRunning(true)
@@ -46,8 +46,8 @@ export async function checkLiveness(simulation: Simulation) {
   await waitForCommands(simulation)
 }
 
-/** A kill resets any state that a fault has corrupted, so this process meets a fault for certain. */
-async function exerciseBrokenServices(simulation: Simulation) {
+/** A kill resets any state that a fault has corrupted, so a fault is injected into this process. */
+async function exerciseFaultyServices(simulation: Simulation) {
   const { clock, world } = simulation
   const app = await recoverApp(simulation)
   injectMultiServiceFault(simulation)
