@@ -22,32 +22,38 @@ import { useEffect, type ReactElement } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useStore } from 'zustand'
 
-/** The most characters that fit beside the companion at her full size. */
-const MAX_SHORT_TEXT_LENGTH = 54
-/** The most characters that fit the widened bubble at each font size. */
-const FONT_SIZES = [
-  { maxLength: 66, className: 'text-lg' },
-  { maxLength: 112, className: 'text-base' },
+/** `maxLength` is the most characters that fit the row. The text shrinks before the companion. */
+const LAYOUTS = [
+  { maxLength: 54, isCompact: false, className: 'text-lg' },
+  { maxLength: 84, isCompact: false, className: 'text-base' },
+  { maxLength: 112, isCompact: true, className: 'text-base' },
 ]
+const SMALLEST_LAYOUT = { isCompact: true, className: 'text-sm' }
+const LARGE_TEXT_LAYOUT = { isCompact: true, className: 'text-base' }
 
 /** The companion and her bubble. She shrinks for long text, so that the row keeps its height. */
 export function SpeechBubble(): ReactElement {
   const phase = useStore(useRuntime().replies.store, (state) => state.phase)
   const { hasLargeText } = useViewport()
   const content = useBubbleContent()
-  const isLong = content.text.length > MAX_SHORT_TEXT_LENGTH || isReply(content.remark)
+  const { isCompact, className } = hasLargeText ? LARGE_TEXT_LAYOUT : selectLayout(content)
   return (
     <View className={hasLargeText ? 'gap-1' : 'min-h-[134px] flex-row gap-2'}>
-      <CompanionButton isCompact={hasLargeText || isLong || phase === 'thinking'} />
+      <CompanionButton isCompact={isCompact} />
       <Card
         testID="speech-bubble"
         className={`justify-center gap-1.5 rounded-3xl px-3.5 py-2 ${hasLargeText ? 'rounded-tl' : 'flex-1 rounded-bl'}`}>
-        {phase === 'idle' ? <RemarkContent {...content} /> : null}
+        {phase === 'idle' ? <RemarkContent {...content} className={className} /> : null}
         {phase === 'listening' ? <Text variant="speech">I’m listening, dear.</Text> : null}
         {phase === 'thinking' ? <ThinkingContent /> : null}
       </Card>
     </View>
   )
+}
+
+function selectLayout({ text, remark }: BubbleContent): typeof SMALLEST_LAYOUT {
+  const textLength = text.length + (remark?.questionText?.length ?? 0)
+  return LAYOUTS.find(({ maxLength }) => textLength <= maxLength) ?? SMALLEST_LAYOUT
 }
 
 function ThinkingContent(): ReactElement {
@@ -65,13 +71,12 @@ function QuotedQuestion({ text }: { text?: string | null }): ReactElement | null
   return text ? <Text variant="secondary" numberOfLines={2}>{`“${text}”`}</Text> : null
 }
 
-function RemarkContent({ text, remark }: BubbleContent): ReactElement {
+function RemarkContent({
+  text,
+  remark,
+  className,
+}: BubbleContent & { className: string }): ReactElement {
   const caption = useCaption(remark)
-  const textLength = text.length + (remark?.questionText?.length ?? 0)
-  const fontSize = FONT_SIZES.find(({ maxLength }) => textLength <= maxLength)
-  const sizeClassName = useViewport().hasLargeText
-    ? 'text-base'
-    : (fontSize?.className ?? 'text-sm')
   const isSilencedReply = isReply(remark) && Boolean(remark?.unspokenReason)
   useEffect(() => {
     if (isSilencedReply) AccessibilityInfo.announceForAccessibility(text)
@@ -79,7 +84,7 @@ function RemarkContent({ text, remark }: BubbleContent): ReactElement {
   return (
     <>
       <QuotedQuestion text={remark?.questionText} />
-      <Text variant="speech" className={sizeClassName}>
+      <Text variant="speech" className={className}>
         {text}
       </Text>
       {caption ? (
