@@ -10,6 +10,7 @@ import type { GpsCondition } from '@/dev/world/gps-receiver'
 import { rideVehicle, travelTo } from '@/dev/world/location-scenarios'
 import { walkStraight } from '@/dev/world/sensor-scenarios'
 import { INITIAL_WORLD_STATE } from '@/dev/world/state'
+import { computeDistanceM } from '@/lib/location/geodesy'
 import BusFront from 'lucide-react-native/icons/bus-front'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -38,6 +39,15 @@ export function LocationSection(): ReactElement {
     if (isForeground) device.system.cycleForeground()
   }
 
+  function travelToNearestPlace(): Promise<void> {
+    const places = runtime.places.store
+      .getState()
+      .places.toSorted(
+        (left, right) => computeDistanceM(world.state, left) - computeDistanceM(world.state, right)
+      )
+    return travelTo(world, places.at(0) ?? INITIAL_WORLD_STATE)
+  }
+
   async function deliverOutlier(): Promise<void> {
     gpsReceiver.injectOutlier()
     await world.clock.waitForDuration(10_000)
@@ -47,7 +57,7 @@ export function LocationSection(): ReactElement {
     <PanelSection
       title="Location"
       icon={MapPin}
-      description="Add a place, then leave it. “Come back” returns to the newest place. A wild fix should get no remark.">
+      description="Add a place, then leave it. “Come back” returns to the nearest place. A wild fix should get no remark.">
       <ButtonGrid>
         <ScenarioButton
           label="Walk away 200 m"
@@ -59,9 +69,7 @@ export function LocationSection(): ReactElement {
           label="Come back"
           icon={Undo2}
           durationMs={TRIP_DURATION_MS}
-          run={() =>
-            travelTo(world, runtime.places.store.getState().places.at(-1) ?? INITIAL_WORLD_STATE)
-          }
+          run={travelToNearestPlace}
         />
         <ScenarioButton label="Wild GPS fix" icon={Zap} durationMs={20_000} run={deliverOutlier} />
         <ScenarioButton
