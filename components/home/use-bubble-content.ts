@@ -2,6 +2,7 @@ import { useCurrentTime } from '@/hooks/use-current-time'
 import { useLatestRemarks } from '@/hooks/use-latest-remarks'
 import { useRuntime } from '@/hooks/use-runtime'
 import { useSetting } from '@/hooks/use-setting'
+import { isPermitted } from '@/lib/permissions'
 import type { LatestRemark } from '@/lib/remarks'
 import { isYoungerThan, MINUTE_MS } from '@/lib/utils/time'
 import { useStore } from 'zustand'
@@ -15,8 +16,12 @@ export interface BubbleContent {
 }
 
 export function useBubbleContent(): BubbleContent {
-  const { speech, remarks, services } = useRuntime()
+  const { speech, remarks, permissions, services } = useRuntime()
   const [isMonitoring] = useSetting('monitoring')
+  const hasSensingPermission = useStore(
+    permissions.store,
+    ({ motion, locationWhenInUse }) => isPermitted(motion) || isPermitted(locationWhenInUse)
+  )
   const activeRequest = useStore(speech.store, (state) => state.activeRequest)
   // After a relaunch, the latest remark is only in the log.
   const loggedRemark = useLatestRemarks(1).data?.at(0) ?? null
@@ -28,10 +33,11 @@ export function useBubbleContent(): BubbleContent {
   if (remark && (activeRequest || (isRecent && (isMonitoring || isReply(remark))))) {
     return { text: remark.text, remark }
   }
+  if (!isMonitoring) return { text: 'Having a rest. Switch monitoring on to wake me.' }
   return {
-    text: isMonitoring
+    text: hasSensingPermission
       ? 'Carry on, dear. I’ll say if anything changes.'
-      : 'Having a rest. Switch monitoring on to wake me.',
+      : 'I can’t notice a thing until you allow it, dear.',
   }
 }
 

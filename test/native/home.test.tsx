@@ -54,3 +54,12 @@ test('Home says when remarks cannot be saved', async () => {
   expect(screen.getByText('Remarks aren’t being saved')).toBeOnTheScreen()
   expect(screen.getByText('An unsaved remark.')).toBeOnTheScreen()
 })
+
+test('without permissions, Pearl does not claim to be monitoring', async () => {
+  const app = await launchRuntime()
+  app.device.permissions.store.setState({ motion: 'blocked', locationWhenInUse: 'blocked' })
+  app.device.system.cycleForeground()
+  await app.clock.advanceTime(0)
+  await renderApp(app)
+  expect(screen.getByTestId('speech-bubble')).toHaveTextContent(/can’t notice a thing/)
+})
