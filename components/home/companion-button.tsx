@@ -50,9 +50,10 @@ function useIsAlert(): boolean {
     latestRemark?.kind === 'shake' || latestRemark?.kind === 'hazard' ? latestRemark.id : null
   )
   const [expiredRemarkId, setExpiredRemarkId] = useState(alertRemarkId)
-  useEffect(
-    () => services.clock.setTimeout(() => setExpiredRemarkId(alertRemarkId), ALERT_DURATION_MS),
-    [services, alertRemarkId]
-  )
-  return alertRemarkId !== null && alertRemarkId !== expiredRemarkId
+  const isAlert = alertRemarkId !== null && alertRemarkId !== expiredRemarkId
+  useEffect(() => {
+    if (!isAlert) return undefined
+    return services.clock.setTimeout(() => setExpiredRemarkId(alertRemarkId), ALERT_DURATION_MS)
+  }, [services, alertRemarkId, isAlert])
+  return isAlert
 }

@@ -63,3 +63,23 @@ test('without permissions, Pearl does not claim to be monitoring', async () => {
   await renderApp(app)
   expect(screen.getByTestId('speech-bubble')).toHaveTextContent(/can’t notice a thing/)
 })
+
+test('Home keeps one timer however many remarks it lists, and none in the background', async () => {
+  const app = await launchRuntime()
+  await app.runtime.settings.updateSettings({ monitoring: false })
+  for (let index = 0; index < 20; index++) {
+    await app.runtime.remarks.logRemark({ kind: 'answer', text: `Answer ${index}.` })
+  }
+  await app.clock.advanceTime(10_000)
+  const runtimeTimerCount = app.clock.getTimerCount()
+  const { advanceTime } = await renderApp(app)
+  expect(screen.getAllByTestId('remark-row')).toHaveLength(20)
+  expect(app.clock.getTimerCount()).toBe(runtimeTimerCount + 1)
+
+  await act(async () => app.device.system.store.setState({ isForeground: false }))
+  await advanceTime(120_000)
+  expect(app.clock.getTimerCount()).toBe(runtimeTimerCount)
+
+  await act(async () => app.device.system.store.setState({ isForeground: true }))
+  expect(screen.getByTestId('speech-bubble')).toHaveTextContent(/2 min ago/)
+})
