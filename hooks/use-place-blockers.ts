@@ -1,13 +1,8 @@
 import { useRuntime } from '@/hooks/use-runtime'
-import {
-  getExitBlocker,
-  getPermissionBlocker,
-  type ExitBlocker,
-  type PermissionBlocker,
-} from '@/lib/places/availability'
+import { getLocationBlocker, type LocationBlocker } from '@/lib/location/blockers'
+import { getExitBlocker, type ExitBlocker } from '@/lib/places/availability'
 import { useStore } from 'zustand'
 
-export type LocationBlocker = PermissionBlocker | 'locationDisabled'
 export type PlaceBlocker = LocationBlocker | ExitBlocker
 
 /** What prevents a precise fix, or null. */
@@ -15,7 +10,7 @@ export function useLocationBlocker(): LocationBlocker | null {
   const { location, permissions } = useRuntime()
   const status = useStore(permissions.store, (statuses) => statuses.locationWhenInUse)
   const isEnabled = useStore(location.store, (state) => state.isEnabled)
-  return getPermissionBlocker(status) ?? (isEnabled ? null : 'locationDisabled')
+  return getLocationBlocker(status, isEnabled)
 }
 
 /** What prevents exit detection, or null. */

@@ -1,7 +1,8 @@
-import { useLocationBlocker, type LocationBlocker } from '@/hooks/use-place-blockers'
+import { useLocationBlocker } from '@/hooks/use-place-blockers'
 import { useRuntime } from '@/hooks/use-runtime'
 import { MAX_PLACE_ACCURACY_M } from '@/lib/detectors/place-exit'
 import type { LocationFix } from '@/lib/device/location'
+import type { LocationBlocker } from '@/lib/location/blockers'
 import { useEffect, useState } from 'react'
 
 const CENTER_REQUEST = { maxAgeMs: 5000, targetAccuracyM: 15, timeoutMs: 20_000 }

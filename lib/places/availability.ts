@@ -2,20 +2,14 @@ import { MAX_PLACE_ACCURACY_M } from '@/lib/detectors/place-exit'
 import type { Clock } from '@/lib/device/clock'
 import type { LocationFix } from '@/lib/device/location'
 import type { PermissionStatus } from '@/lib/device/permissions'
-import { isPermitted } from '@/lib/permissions'
+import { getPermissionBlocker, type PermissionBlocker } from '@/lib/location/blockers'
 import type { Settings } from '@/lib/settings'
 import { isYoungerThan, MINUTE_MS } from '@/lib/utils/time'
 
 /** Two intervals of the balanced location rate. */
 const MAX_CURRENT_FIX_AGE_MS = 2 * MINUTE_MS
 
-export type PermissionBlocker = 'locationDenied' | 'locationApproximate'
 export type ExitBlocker = PermissionBlocker | 'monitoringOff' | 'detectorOff'
-
-export function getPermissionBlocker(status: PermissionStatus): PermissionBlocker | null {
-  if (status === 'approximate') return 'locationApproximate'
-  return isPermitted(status) ? null : 'locationDenied'
-}
 
 /** The setting or permission that stops exit detection, or null when it runs. */
 export function getExitBlocker(

@@ -1,3 +1,4 @@
+import { getLocationBlocker } from '@/lib/location/blockers'
 import { awaitWithTimeout } from '@/lib/utils/timeout'
 import type { WalkContext } from '@/lib/walk/context'
 import type { WalkStartFailure } from '@/lib/walk/types'
@@ -12,9 +13,11 @@ export function getStartBlocker({
 }: WalkContext): WalkStartFailure | null {
   if (store.getState().activeWalk) return 'alreadyRecording'
   if (!permissions.hasPermission('camera')) return 'cameraDenied'
-  if (!permissions.hasPermission('locationWhenInUse')) return 'locationDenied'
-  if (permissions.store.getState().locationWhenInUse === 'approximate') return 'locationApproximate'
-  if (!location.store.getState().isEnabled) return 'locationDisabled'
+  const locationBlocker = getLocationBlocker(
+    permissions.store.getState().locationWhenInUse,
+    location.store.getState().isEnabled
+  )
+  if (locationBlocker) return locationBlocker
   return store.getState().isStorageLow ? 'storageLow' : null
 }
 
