@@ -13,6 +13,7 @@ import {
   getCompassPoint,
 } from '@/lib/utils/format'
 import { formatAge, formatClockTime } from '@/lib/utils/format-time'
+import { clampValue } from '@/lib/utils/numbers'
 import { DAY_MS } from '@/lib/utils/time'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -32,7 +33,7 @@ const TILES: TileDefinition[] = [
 
 export function SensorTiles(): ReactElement {
   const fittingCount = Math.floor(useViewport().textScaledWidth / MIN_COLUMN_WIDTH)
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingCount))
+  const columnCount = clampValue(fittingCount, 1, MAX_COLUMN_COUNT)
   return (
     <View className="gap-2">
       {Array.from({ length: TILES.length / columnCount }, (_, rowIndex) => (

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text'
 import { useViewport } from '@/components/ui/viewport'
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
 import { useRuntime } from '@/hooks/use-runtime'
+import { clampValue } from '@/lib/utils/numbers'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { AccessibilityInfo, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -31,7 +32,7 @@ export function OnboardingScreen(): ReactElement {
   const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT
   const isShort = freeHeight < MIN_COMPANION_WIDTH
   const isCompanionInline = isShort && !hasLargeText
-  const companionWidth = Math.min(MAX_COMPANION_WIDTH, Math.max(MIN_COMPANION_WIDTH, freeHeight))
+  const companionWidth = clampValue(freeHeight, MIN_COMPANION_WIDTH, MAX_COMPANION_WIDTH)
   const scrollView = useRef<ScrollView>(null)
 
   useEffect(() => {

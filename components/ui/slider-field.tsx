@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { usePalette } from '@/components/ui/theme'
+import { clampValue } from '@/lib/utils/numbers'
 import Slider from '@react-native-community/slider'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
@@ -30,7 +31,7 @@ export function SliderField({
 
   function snapToStep(rawValue: number): number {
     const steppedValue = Number((Math.round(rawValue / step) * step).toFixed(3))
-    return Math.min(max, Math.max(min, steppedValue))
+    return clampValue(steppedValue, min, max)
   }
 
   function commitValue(rawValue: number): void {
